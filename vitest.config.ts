@@ -1,0 +1,34 @@
+import { defineConfig } from "vitest/config";
+
+// Far from Miami, so that a rule that leans on the machine's zone fails.
+const zone = { TZ: "Asia/Tokyo" };
+const timeouts = { testTimeout: 120_000, hookTimeout: 120_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: "core", include: ["packages/core/**/*.test.ts"], env: zone, ...timeouts } },
+      {
+        test: { name: "reader", include: ["packages/reader/**/*.test.ts"], env: zone, ...timeouts },
+      },
+      {
+        test: {
+          name: "embedded",
+          include: ["apps/server/**/*.test.ts"],
+          exclude: ["**/*.postgres.test.ts"],
+          env: zone,
+          ...timeouts,
+        },
+      },
+      {
+        test: {
+          name: "postgres",
+          include: ["apps/server/test/api/**/*.test.ts", "apps/server/**/*.postgres.test.ts"],
+          globalSetup: "apps/server/test/support/postgres-setup.ts",
+          env: zone,
+          ...timeouts,
+        },
+      },
+    ],
+  },
+});
