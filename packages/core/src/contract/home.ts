@@ -1,0 +1,35 @@
+import { z } from "zod";
+import { Card, EventCard } from "./cards";
+import { Latitude, listOf, Longitude } from "./common";
+import { endpoint } from "./endpoint";
+
+export const HomePick = z.object({
+  item: Card,
+  /** Why it was picked, such as "You picked salsa", "Starts in 40 min" and "650 m away". */
+  why: z.array(z.string()),
+});
+export type HomePick = z.infer<typeof HomePick>;
+
+export const Home = z
+  .object({
+    right_now: z.object({ items: z.array(HomePick), located: z.boolean() }),
+    tonight: listOf(EventCard),
+    weekend: listOf(EventCard),
+    hosted: listOf(EventCard),
+  })
+  .meta({ id: "Home" });
+export type Home = z.infer<typeof Home>;
+
+export const homeEndpoints = {
+  get: endpoint({
+    method: "get",
+    path: "/home",
+    summary: "Right now, Tonight, This weekend and Hosted by us",
+    access: "user",
+    query: z.object({
+      lat: z.coerce.number<number>().pipe(Latitude).optional(),
+      lng: z.coerce.number<number>().pipe(Longitude).optional(),
+    }),
+    response: Home,
+  }),
+};

@@ -1,0 +1,50 @@
+import { authEndpoints } from "./auth";
+import { catalogEndpoints } from "./catalog";
+import { editorEndpoints } from "./editor";
+import { friendEndpoints } from "./friends";
+import { homeEndpoints } from "./home";
+import { importEndpoints } from "./imports";
+import { pointEndpoints } from "./points";
+import { profileEndpoints } from "./profile";
+import { reviewEndpoints } from "./review";
+import { savedEndpoints } from "./saved";
+import { searchEndpoints } from "./search";
+import { shareEndpoints } from "./shares";
+import { systemEndpoints } from "./system";
+import { ticketEndpoints } from "./tickets";
+
+export * from "./auth";
+export * from "./cards";
+export * from "./catalog";
+export * from "./common";
+export * from "./editor";
+export * from "./endpoint";
+export * from "./friends";
+export * from "./home";
+export * from "./imports";
+export * from "./points";
+export * from "./profile";
+export * from "./review";
+export * from "./saved";
+export * from "./search";
+export * from "./shares";
+export * from "./system";
+export * from "./tickets";
+
+/** The whole API, by subject. */
+export const endpoints = {
+  system: systemEndpoints,
+  auth: authEndpoints,
+  profile: profileEndpoints,
+  catalog: catalogEndpoints,
+  search: searchEndpoints,
+  home: homeEndpoints,
+  saved: savedEndpoints,
+  friends: friendEndpoints,
+  shares: shareEndpoints,
+  tickets: ticketEndpoints,
+  points: pointEndpoints,
+  imports: importEndpoints,
+  review: reviewEndpoints,
+  editor: editorEndpoints,
+};
