@@ -1,0 +1,206 @@
+import {
+  DAYS_AHEAD,
+  FULL_WEEKDAY,
+  HOLIDAYS,
+  MONTH,
+  MONTHS,
+  THROUGH,
+  WEEKDAY,
+  WEEKDAYS,
+  WEEKS_OF_MONTH,
+} from "./calendar-words";
+import { anyOf, claim, matchesOf, pattern, type Span, spanOf, textAfter, textBefore } from "./spans";
+
+/** A date as it is printed, with whatever parts it has. */
+export interface DateParts {
+  year?: number;
+  month?: number;
+  day?: number;
+  weekday?: number;
+  daysAhead?: number;
+  weekOfMonth?: number;
+  /** Both numbers could be the month. */
+  swappable?: boolean;
+  /** "Next Friday". */
+  nextWeek?: boolean;
+}
+
+export interface DateMention extends Span, DateParts {
+  /**
+   * `named` spells its month and `numeric` does not. `dotted` may be a time or a decimal.
+   * `day` has no month. `relative` is "this Friday" and `weekly` "every Friday".
+   * `bare` is a weekday or holiday with no cue, which may be part of a name.
+   */
+  form: "named" | "numeric" | "dotted" | "day" | "relative" | "weekly" | "bare";
+  until?: DateParts;
+  /** The date of something else: a deadline, a sale, a rain date. */
+  aside?: boolean;
+}
+
+type Groups = Partial<Record<string, string>>;
+interface Rule {
+  form: DateMention["form"];
+  expression: RegExp;
+  parts?: (groups: Groups) => Partial<DateMention>;
+}
+
+const ORDINAL = String.raw`(?: ?(?:st|nd|rd|th)\b|ro\b|o\b|["'°*])`;
+const DAY = String.raw`(?:3[01]|[12]\d|0?[1-9])`;
+const NOT_A_CLOCK = String.raw`(?!\d|[:.][0-5]\d(?![\d:])(?! ?[ap]m? ?-)|:\d| ?(?:[ap]\.?m\b|hr?s?\b|[+%]|de la |anos|years)|[ap]\b)`;
+const NOT_A_TIME_RANGE = String.raw`(?! ?(?:-|to|a|till?) ?(?:\d\d?(?::\d\d| ?[ap]\.?m\b)|late))`;
+const YEAR = String.raw`(?:[ ,./|-]{0,3}(?:del? )?(?<year>(?:20[0-4]|199)\d(?!\d| ?hr?s\b)|'\d\d\b))?`;
+const JOIN = String.raw`(?:,? ?(?:${THROUGH}|&|\+|and|y|/) ?|, ?)`;
+const MORE_DAYS = String.raw`(?:${JOIN}(?<last>${DAY})${NOT_A_CLOCK}${ORDINAL}?(?!/\d|\.? ?${MONTH}\b)(?:(?<![,] ?\d\d?)|${NOT_A_TIME_RANGE})){0,6}`;
+const DAYS_FIRST = String.raw`(?<![\d:.$#/])(?<day>${DAY})${ORDINAL}?(?:(?:${JOIN}|(?<=[a-z]) )(?<last>${DAY})${ORDINAL}?){0,6}`;
+const THEN_MONTH = String.raw`[ ./|-]{0,3}(?:of |de )?(?<month>${MONTH})(?![a-z])\.?${YEAR}`;
+const NUMBER_START = String.raw`(?<![\d$#]|\d[:./-])`;
+const NUMBER_END = String.raw`(?!\d|[:./]\d| ?(?:[ap]\.?m\b|hr?s?\b|%|k\b|off|price|oz|lb|mi\b|miles?|stars?|fm\b|hours?))`;
+const AFTER_WEEKDAY = String.raw`(?<=\b${WEEKDAY}[ .,|/-]{0,3}(?:the |el )?)`;
+
+function numeric({ first, second }: Groups): DateParts {
+  const [a, b] = [Number(first), Number(second)];
+  return a > 12 ? { month: b, day: a } : { month: a, day: b, swappable: b <= 12 && a !== b };
+}
+
+/** In order of trust: each rule sees only what the rules before it left. */
+const RULES: Rule[] = [
+  {
+    form: "numeric",
+    expression: pattern`\b(?<year>20\d\d)[-./](?<first>[01]?\d)[-./](?<second>${DAY})(?!\d)t?`,
+    parts: (groups) => ({ ...numeric(groups), swappable: false }),
+  },
+  { form: "named", expression: pattern`${AFTER_WEEKDAY}${DAYS_FIRST}${THEN_MONTH}` },
+  {
+    form: "named",
+    expression: pattern`(?<!\b${MONTH}\.? ?)${DAYS_FIRST}(?:(?<=[a-z])(?! ${MONTH}\.? ${DAY}${NOT_A_CLOCK}${NOT_A_TIME_RANGE})|(?= de | of | ${MONTH},? \d\d? ?- ?\d\d? ?[ap]m))${THEN_MONTH}`,
+  },
+  {
+    form: "named",
+    expression: pattern`(?<![a-z])(?<month>${MONTH})[ .,/|-]{0,3}(?:the )?(?<day>${DAY})(?:(?=20[0-4]\d\b)|${NOT_A_CLOCK})${ORDINAL}?${MORE_DAYS}${YEAR}`,
+  },
+  { form: "named", expression: pattern`${DAYS_FIRST}${THEN_MONTH}` },
+  {
+    form: "numeric",
+    expression: pattern`${NUMBER_START}(?<first>${DAY}) ?(?<mark>[-./|•·]) ?(?<second>${DAY}) ?\k<mark> ?(?<year>(?:20|19)?\d\d)${NUMBER_END}`,
+    parts: numeric,
+  },
+  {
+    form: "numeric",
+    expression: pattern`(?<![\d$#]|\d[:./]|24(?=/7)|(?:doors?|show) )(?!24/7)(?<first>${DAY}) ?/ ?(?<second>${DAY})${NUMBER_END}`,
+    parts: numeric,
+  },
+  {
+    form: "numeric",
+    expression: pattern`${AFTER_WEEKDAY}(?<first>${DAY})(?:[.|•·]|-(?=1[3-9]|[23]\d|0))(?<second>${DAY})${NUMBER_END}${NOT_A_TIME_RANGE}`,
+    parts: numeric,
+  },
+  {
+    form: "dotted",
+    expression: pattern`${NUMBER_START}(?<!(?:\bat|@|las|doors?|show|from|vol\.?|\bv|open|starts?):? ?)(?<first>${DAY})[.•·](?<second>${DAY})${NUMBER_END}${NOT_A_TIME_RANGE}`,
+    parts: numeric,
+  },
+  {
+    form: "day",
+    expression: pattern`${AFTER_WEEKDAY}(?<day>${DAY})(?:${ORDINAL}|${NOT_A_CLOCK}${NOT_A_TIME_RANGE}(?!-\d| a \d\d?\b(?!:)| ?ish))`,
+  },
+  {
+    form: "day",
+    expression: pattern`\b(?:(?:on )?the (?=\d\d?[a-z])|el (?:dia )?)(?<day>${DAY})${NOT_A_CLOCK}${ORDINAL}?(?= ?(?:$|[,.!?@¦]|at |a las? |en |from |\d))`,
+  },
+  {
+    form: "weekly",
+    expression: pattern`\b(?:(?:every|each|cada|los|el) |(?=\w+ \w+ (?:of|de|del) ))(?<week>${anyOf(WEEKS_OF_MONTH.keys())})(?: (?:and|&) \w+)? (?<weekday>${WEEKDAY})s?\b(?: (?:of|de|del) (?:(?<month>${MONTH})\b|(?:the |every |each |cada )?(?:month|mes)))?`,
+  },
+  {
+    form: "weekly",
+    expression: pattern`\b(?:every(?: other| single)?|each|weekly on|on(?= \w+days)|cada|todos los|los) ?(?<weekday>${WEEKDAY})s?\b(?: (?:night|evening|morning|afternoon)s?)?`,
+  },
+  {
+    form: "relative",
+    expression: pattern`\b(?:this(?: coming)?|(?<next>next)|on|(?:(?:este|el) )?proximo|este|el) (?<weekday>${WEEKDAY})\b(?: (?:night|nite|evening|morning|afternoon|que viene|por la \w+|en la (?:noche|tarde|manana)))?`,
+  },
+  {
+    form: "relative",
+    expression: pattern`(?<!\bla )\b(?<ahead>${anyOf(DAYS_AHEAD.keys())})\b(?!'s)`,
+  },
+  {
+    form: "bare",
+    expression: pattern`(?<!\blast )\b(?<weekday>${FULL_WEEKDAY}|${WEEKDAY}(?=\.?,? ?(?:$|[@¦\d]|at \d|night|nite)))s?\b(?!'s| pasado)(?: (?:night|nite|evening|morning|afternoon)s?)?`,
+  },
+  {
+    form: "bare",
+    expression: pattern`\b(?<holiday>${anyOf(HOLIDAYS.keys())})\b`,
+    parts: ({ holiday = "" }) => HOLIDAYS.get(holiday) ?? {},
+  },
+];
+
+function partsOf({ year, month, day, last, weekday, week, ahead, next }: Groups) {
+  const digits = Number(year?.replace("'", ""));
+  return {
+    year: year ? (digits < 100 ? 2000 + digits : digits) : undefined,
+    month: MONTHS.get(month ?? ""),
+    day: day ? Number(day) : undefined,
+    weekday: WEEKDAYS.get(weekday ?? ""),
+    weekOfMonth: WEEKS_OF_MONTH.get(week ?? ""),
+    daysAhead: DAYS_AHEAD.get(ahead ?? ""),
+    nextWeek: next ? true : undefined,
+    until: Number(last) > Number(day) ? { day: Number(last) } : undefined,
+  };
+}
+
+const WEEKDAY_BEFORE = pattern`\b(?:(?:this|next|on|este|el|proximo) ){0,2}(?<weekday>${WEEKDAY}|mar)(?: night| evening)?[ .,:|/•·-]{0,4}(?:the |el )?$`;
+const WEEKDAY_AFTER = pattern`^[ ,|/•·(-]{1,3}(?<weekday>${WEEKDAY})\b\)?(?= ?(?:$|[^a-z ]|at |from ))(?![ .,]{0,2}¦)`;
+const ASIDE_BEFORE = pattern`\b(?:(?:rsvp|register|apply|sign up|order|buy|book|submit|reserve)\w*\b.{0,24}\b(?:by|before|until)|deadline|due|on ?sale|pre-?sale|pre-?venta|a la venta|early ?birds?\b.{0,24}|rain date|(?:moved|rescheduled|postponed) from|posted|published|updated|expires?|ends?|closes?|antes del?|since|est|out|released?)\b[ :.,-]{0,3}(?:on |is |starts |el )?$`;
+const RANGE_GAP = pattern`^ ?${THROUGH} ?$`;
+const DAY_RANGE_GAP = /^ ?(?:&|and|y|\+) ?$/;
+
+function withWeekday(date: DateMention, rest: string): DateMention {
+  if (date.day === undefined || date.form === "bare") return date;
+  const before = WEEKDAY_BEFORE.exec(textBefore(rest, date));
+  const match = before ?? WEEKDAY_AFTER.exec(textAfter(rest, date));
+  if (!match) return date;
+  return {
+    ...date,
+    ...(before ? { from: date.from - match[0].length } : { to: date.to + match[0].length }),
+    form: date.form === "dotted" ? "numeric" : date.form,
+    weekday: WEEKDAYS.get(match.groups?.weekday ?? "") ?? WEEKDAYS.get("martes"),
+  };
+}
+
+/** "March 5 - April 2" is one mention, and so is "Fri 5 & Sat 6 March". */
+function joinRanges(dates: DateMention[], text: string): DateMention[] {
+  const joined: DateMention[] = [];
+  for (const date of dates) {
+    const first = joined.at(-1);
+    const gap = text.slice(first?.to, date.from);
+    const linked = RANGE_GAP.test(gap) || DAY_RANGE_GAP.test(gap);
+    if (first?.day && date.day && !first.until && linked) {
+      first.until = date;
+      first.to = date.to;
+      first.month ??= date.month;
+      if (first.form === "day") first.form = date.form;
+      if (date.year && (first.month ?? 0) <= (date.month ?? 12)) first.year ??= date.year;
+    } else joined.push(date);
+  }
+  return joined;
+}
+
+/** Every date in a line of plain text, from left to right. */
+export function findDateMentions(text: string): DateMention[] {
+  const found: DateMention[] = [];
+  let rest = text;
+  for (const { form, expression, parts } of RULES) {
+    for (const match of matchesOf(rest, expression)) {
+      const groups = match.groups ?? {};
+      const bare = { form, ...spanOf(match), ...partsOf(groups), ...parts?.(groups) };
+      if ((bare.month ?? 1) > 12 || bare.month === 0) continue;
+      const date = withWeekday(bare, rest);
+      found.push({ ...date, aside: ASIDE_BEFORE.test(textBefore(text, date)) });
+      rest = claim(rest, [date]);
+    }
+  }
+  return joinRanges(
+    found.sort((a, b) => a.from - b.from),
+    text,
+  );
+}
