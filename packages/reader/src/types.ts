@@ -47,6 +47,14 @@ export interface Field {
 
 export const CONFIDENT = 0.75;
 
+/** To make it: turn the image as its EXIF says, cut out `crop`, then turn it by `turn`. */
+export interface ImagePoster {
+  input: number;
+  crop: Region | null;
+  /** Degrees clockwise, for a flyer that lies on its side or upside down in the image. */
+  turn?: 90 | 180 | 270;
+}
+
 export interface EventCandidate {
   title: Field;
   /** `YYYY-MM-DD`: the calendar date on which it starts. */
@@ -68,7 +76,7 @@ export interface EventCandidate {
   category: string;
   tags: string[];
   /** A shared image, cropped to the flyer when it is a screenshot, or a page's main image. */
-  poster: { input: number; crop: Region | null } | { url: string } | null;
+  poster: ImagePoster | { url: string } | null;
 }
 
 export interface InputProblem {
@@ -88,10 +96,14 @@ export interface Reading {
 /** A piece of text in reading order. OCR gives it a place; plain text and pages give it none. */
 export interface Line {
   text: string;
-  /** In pixels of the upright image; `angle` in radians. */
+  /** Around its centre, in pixels of the image; `angle` in radians. */
   box?: { x: number; y: number; width: number; height: number; angle: number };
   /** How sure OCR was, from 0 to 1. */
   score?: number;
+  /** The lettering's red, green and blue. */
+  ink?: [number, number, number];
+  /** Where it is in the image, before `box` was levelled. */
+  region?: Region;
   /** A page's own heading. */
   heading?: boolean;
 }
@@ -122,7 +134,7 @@ export interface Evidence {
   /** When a caption was posted: "this Friday" counts from there. */
   postedAt?: Date;
   imageUrl?: string;
-  image?: { width: number; height: number; qrLinks: string[] };
+  image?: { width: number; height: number; qrLinks: string[]; poster: ImagePoster };
 }
 
 /** Thrown by a source for one input; the other inputs are still read. */

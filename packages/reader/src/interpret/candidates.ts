@@ -1,0 +1,47 @@
+import { matchVenue } from "../known-venues";
+import type { EventCandidate, Field, KnownVenue } from "../types";
+import { classify } from "../words/topics";
+import { type Choice, chosen, toField } from "./choices";
+import type { Draft } from "./drafts";
+
+/** Any name is a better start for a review than a blank. */
+const TITLE_FILLED_FROM = -4;
+const KNOWN_VENUE_CONFIDENCE = 0.9;
+
+/** An end is as sure as the start that it was printed with. */
+function untilField(choices: Choice[], start: Field): Field {
+  const value = chosen(choices)?.until ?? null;
+  return { value, confidence: value ? start.confidence : 0, alternatives: [], origin: value ? start.origin : null };
+}
+
+export function toCandidate(draft: Draft, venues: KnownVenue[]): EventCandidate {
+  const title = toField(draft.title, TITLE_FILLED_FROM);
+  const [date, start] = [toField(draft.date), toField(draft.start)];
+  const [venue, address] = [toField(draft.venue_name), toField(draft.address)];
+  const isGuess = venue.confidence < 0.5;
+  const known =
+    matchVenue({ name: venue.value, address: address.value }, venues) ??
+    (isGuess ? matchVenue({ address: address.value }, venues) : null);
+  return {
+    title,
+    date,
+    start,
+    end: untilField(draft.start, start),
+    end_date: untilField(draft.date, date),
+    venue_name: known
+      ? {
+          ...venue,
+          value: known.venue.name,
+          confidence: Math.max(venue.confidence, KNOWN_VENUE_CONFIDENCE * known.score),
+          origin: venue.origin ?? address.origin,
+        }
+      : venue,
+    address,
+    price_text: toField(draft.price_text),
+    ticket_url: toField(draft.ticket_url),
+    venue_id: known?.venue.id ?? null,
+    coordinates: draft.coordinates,
+    ...classify(title.value ?? "", draft.prose),
+    poster: draft.poster,
+  };
+}

@@ -1,0 +1,86 @@
+import type { EventCandidate, Origin, StatedEvent } from "../types";
+import { type Choice, chosen } from "./choices";
+import type { Context } from "./context";
+import type { Passage } from "./passages";
+import { choosePrice, chooseTicketLink } from "./tickets";
+import { titlesInText } from "./title-in-text";
+import { chooseWhen } from "./when";
+import { chooseAddress, chooseVenue } from "./where";
+
+export const FIELDS = ["title", "date", "start", "venue_name", "address", "price_text", "ticket_url"] as const;
+export type FieldName = (typeof FIELDS)[number];
+
+/** An event with every reading of each field still open. */
+export interface Draft extends Record<FieldName, Choice[]> {
+  /** All its words, for the category and tags. */
+  prose: string;
+  /** A page or calendar said that it is an event. */
+  isStated: boolean;
+  /** Its words were typed, not read from an image. */
+  isTyped: boolean;
+  poster: EventCandidate["poster"];
+  coordinates: EventCandidate["coordinates"];
+}
+
+/** What a page or calendar states outweighs anything read from words. */
+const STATED = 7;
+
+export function eachField(choices: (field: FieldName) => Choice[]): Record<FieldName, Choice[]> {
+  return {
+    title: choices("title"),
+    date: choices("date"),
+    start: choices("start"),
+    venue_name: choices("venue_name"),
+    address: choices("address"),
+    price_text: choices("price_text"),
+    ticket_url: choices("ticket_url"),
+  };
+}
+
+/** Reads passages that are all about one event. */
+export function draftFrom(passages: Passage[], context: Context): Draft {
+  const venues = chooseVenue(passages, context);
+  return {
+    ...chooseWhen(passages, context),
+    title: titlesInText(passages, chosen(venues)),
+    venue_name: venues,
+    address: chooseAddress(passages),
+    price_text: choosePrice(passages),
+    ticket_url: chooseTicketLink(passages),
+    prose: passages.map(({ text }) => text).join("\n"),
+    isStated: false,
+    isTyped: !passages[0]?.placed,
+    poster: null,
+    coordinates: null,
+  };
+}
+
+export function draftFromStated(event: StatedEvent, input: number, described: Draft): Draft {
+  const until = { date: event.end_date, start: event.end };
+  const fields = eachField((field) => {
+    const value = event[field];
+    if (!value) return described[field];
+    const origin: Origin = { input, from: event.from, text: value };
+    return [{ value, score: STATED, origin, until: field === "date" || field === "start" ? until[field] : null }];
+  });
+  return {
+    ...fields,
+    prose: described.prose,
+    isStated: true,
+    isTyped: true,
+    poster: event.image_url ? { url: event.image_url } : null,
+    coordinates: event.coordinates ?? null,
+  };
+}
+
+/** The draft, with what it lacks taken from what was printed once for several events. */
+export function filledFrom(draft: Draft, shared: Draft, fields: readonly FieldName[]): Draft {
+  return {
+    ...draft,
+    ...eachField((field) => {
+      const [own, common] = [chosen(draft[field]), chosen(shared[field])];
+      const isLacking = fields.includes(field) && common && (!own || (own.score < 1 && common.score > own.score));
+      return isLacking ? [...shared[field], ...draft[field]] : draft[field];
+    }),
+  };
+}
