@@ -57,7 +57,13 @@ export function boxAround(points: [number, number][], angle: number): Box {
     bottom = Math.max(bottom, v);
   }
   const [u, v] = [(left + right) / 2, (top + bottom) / 2];
-  return { x: u * cos - v * sin, y: u * sin + v * cos, width: right - left, height: bottom - top, angle };
+  return {
+    x: u * cos - v * sin,
+    y: u * sin + v * cos,
+    width: right - left,
+    height: bottom - top,
+    angle,
+  };
 }
 
 export function unionOf(boxes: Box[], angle = 0): Box {

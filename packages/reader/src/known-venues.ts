@@ -25,9 +25,30 @@ const SAME_CORE = 0.86;
 const LIKE_NAME = 0.6;
 const LONGEST_NAME_WORDS = 7;
 const STREET_WORDS: Record<string, string> = {
-  northwest: "nw", northeast: "ne", southwest: "sw", southeast: "se", north: "n", south: "s", east: "e", west: "w",
-  street: "st", avenue: "ave", av: "ave", boulevard: "blvd", road: "rd", drive: "dr", court: "ct", place: "pl", terrace: "ter",
-  lane: "ln", highway: "hwy", parkway: "pkwy", causeway: "cswy", first: "1", second: "2", third: "3",
+  northwest: "nw",
+  northeast: "ne",
+  southwest: "sw",
+  southeast: "se",
+  north: "n",
+  south: "s",
+  east: "e",
+  west: "w",
+  street: "st",
+  avenue: "ave",
+  av: "ave",
+  boulevard: "blvd",
+  road: "rd",
+  drive: "dr",
+  court: "ct",
+  place: "pl",
+  terrace: "ter",
+  lane: "ln",
+  highway: "hwy",
+  parkway: "pkwy",
+  causeway: "cswy",
+  first: "1",
+  second: "2",
+  third: "3",
 };
 
 function nameKey(name: string): string {
@@ -66,9 +87,16 @@ function indexOf(venues: KnownVenue[]) {
   if (!index) {
     const entries = venues.map((venue) => {
       const names = [venue.name, ...venue.aliases];
-      return { venue, keys: names.map(nameKey), cores: names.map(coreKey), street: streetKey(venue.address) };
+      return {
+        venue,
+        keys: names.map(nameKey),
+        cores: names.map(coreKey),
+        street: streetKey(venue.address),
+      };
     });
-    const byKey = new Map(entries.flatMap(({ venue, keys }) => keys.map((key) => [key, venue] as const)));
+    const byKey = new Map(
+      entries.flatMap(({ venue, keys }) => keys.map((key) => [key, venue] as const)),
+    );
     indexes.set(venues, (index = { entries, byKey }));
   }
   return index;
@@ -90,21 +118,32 @@ export function matchVenue(
   place: { name?: string | null; address?: string | null },
   venues: KnownVenue[],
 ): VenueMatch | null {
-  const [key, core, street] = [nameKey(place.name ?? ""), coreKey(place.name ?? ""), streetKey(place.address)];
+  const [key, core, street] = [
+    nameKey(place.name ?? ""),
+    coreKey(place.name ?? ""),
+    streetKey(place.address),
+  ];
   const matches = indexOf(venues).entries.flatMap((entry): (VenueMatch & { rank: number })[] => {
     const isHere = sameStreet(entry.street, street);
     if (!key) return isHere ? [{ venue: entry.venue, score: 0.8, by: "address", rank: 0 }] : [];
     const score = nameScore(entry, key, core);
     const isElsewhere = !isHere && !!street && !!entry.street;
     const needed = isHere ? LIKE_NAME : isElsewhere ? 0.95 : SAME_NAME;
-    return score >= needed ? [{ venue: entry.venue, score, by: "name", rank: score + (isHere ? 0.1 : 0) }] : [];
+    return score >= needed
+      ? [{ venue: entry.venue, score, by: "name", rank: score + (isHere ? 0.1 : 0) }]
+      : [];
   });
   const [best, next] = matches.sort((a, b) => b.rank - a.rank);
-  return best && best.rank !== next?.rank ? { venue: best.venue, score: best.score, by: best.by } : null;
+  return best && best.rank !== next?.rank
+    ? { venue: best.venue, score: best.score, by: best.by }
+    : null;
 }
 
 /** The longest run of a phrase's words that is a known venue's name. */
-export function knownVenueIn(phrase: string, venues: KnownVenue[]): { venue: KnownVenue; written: string } | null {
+export function knownVenueIn(
+  phrase: string,
+  venues: KnownVenue[],
+): { venue: KnownVenue; written: string } | null {
   const { byKey } = indexOf(venues);
   const words = byKey.size ? phrase.split(" ") : [];
   for (let length = Math.min(LONGEST_NAME_WORDS, words.length); length > 0; length--) {

@@ -2,19 +2,36 @@ import { readDocument } from "./documents";
 import { interpret, linesOf } from "./interpret";
 import { LIMITS } from "./limits";
 import { imageFormat } from "./sniff";
-import { type Evidence, type InputProblem, type ReaderInput, type Reading, type ReadOptions, UnreadableInput } from "./types";
+import {
+  type Evidence,
+  type InputProblem,
+  type ReaderInput,
+  type Reading,
+  type ReadOptions,
+  UnreadableInput,
+} from "./types";
 
 function decodeText(bytes: Uint8Array): string {
   const text = new TextDecoder().decode(bytes);
   if (!text.slice(0, 1024).includes("\0") && !text.startsWith("%PDF")) return text;
-  throw new UnreadableInput("unsupported", "This is not a JPEG, PNG, WebP or HEIC image, a web page, a calendar or text.");
+  throw new UnreadableInput(
+    "unsupported",
+    "This is not a JPEG, PNG, WebP or HEIC image, a web page, a calendar or text.",
+  );
 }
 
-async function evidenceOf(source: ReaderInput, input: number, options: ReadOptions): Promise<Evidence> {
+async function evidenceOf(
+  source: ReaderInput,
+  input: number,
+  options: ReadOptions,
+): Promise<Evidence> {
   const format = "bytes" in source && imageFormat(source.bytes);
   if (format) {
     if (source.bytes.length > LIMITS.imageBytes) {
-      throw new UnreadableInput("too_large", `This image is larger than ${LIMITS.imageBytes / 2 ** 20} MB.`);
+      throw new UnreadableInput(
+        "too_large",
+        `This image is larger than ${LIMITS.imageBytes / 2 ** 20} MB.`,
+      );
     }
     const { readImage } = await import("./image");
     return readImage(source.bytes, format, input);
@@ -25,7 +42,10 @@ async function evidenceOf(source: ReaderInput, input: number, options: ReadOptio
   const document = readDocument(text, { input, url, now: options.now, zone: options.zone });
   if (document) return document;
   if (text.length > LIMITS.textCharacters) {
-    throw new UnreadableInput("too_large", `This text is longer than ${LIMITS.textCharacters.toLocaleString("en-US")} characters.`);
+    throw new UnreadableInput(
+      "too_large",
+      `This text is longer than ${LIMITS.textCharacters.toLocaleString("en-US")} characters.`,
+    );
   }
   return { input, stated: [], lines: linesOf(text) };
 }
@@ -37,7 +57,9 @@ export async function read(inputs: ReaderInput[], options: ReadOptions): Promise
   const readingSoFar = (): Reading => ({
     events: interpret(evidence, options),
     problems: [...problems],
-    pageImages: evidence.flatMap(({ input, imageUrl }) => (imageUrl ? [{ input, url: imageUrl }] : [])),
+    pageImages: evidence.flatMap(({ input, imageUrl }) =>
+      imageUrl ? [{ input, url: imageUrl }] : [],
+    ),
   });
   let reading: Reading | undefined;
   for (const [input, source] of inputs.entries()) {

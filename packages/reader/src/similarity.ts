@@ -19,7 +19,8 @@ export function closeness(a: string, b: string): number {
   return a && b ? 1 - distance(a, b) / Math.max(a.length, b.length) : 0;
 }
 
-const tellingWords = (title: string) => foldedWords(title).filter((word) => !JOINING_WORDS.has(word));
+const tellingWords = (title: string) =>
+  foldedWords(title).filter((word) => !JOINING_WORDS.has(word));
 const sameWord = (a: string, b: string) =>
   a === b || (!/^\d+$/.test(a + b) && closeness(skeleton(a), skeleton(b)) >= 0.8);
 /** "Salsa Night" and "Trivia Night" share nothing that matters. */
@@ -37,7 +38,9 @@ export function titleSimilarity(a: string, b: string): number {
   if (short.length === 0) return spelled;
   const shared = total(short.filter((word) => long.some((other) => sameWord(word, other))));
   const isContained = shared === total(short) && (shared >= 1 || short.length > 1);
-  const byWords = isContained ? 0.75 + (0.25 * shared) / total(long) : shared / (total(short) + total(long) - shared);
+  const byWords = isContained
+    ? 0.75 + (0.25 * shared) / total(long)
+    : shared / (total(short) + total(long) - shared);
   const numbersDiffer = [a, b].every((title) => /\b\d+\b/.test(title)) && !isContained;
   return Math.min(1, spelled >= 0.88 && !numbersDiffer ? Math.max(spelled, byWords) : byWords);
 }

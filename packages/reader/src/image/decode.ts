@@ -31,7 +31,9 @@ async function openHeic(bytes: Uint8Array): Promise<Sharp> {
 
 /** Light lettering on a clear ground would vanish on white. */
 async function groundFor(image: Sharp): Promise<string> {
-  const { data } = await toRaster(image.clone().resize(48, 48, { fit: "fill" }).toColourspace("srgb").ensureAlpha());
+  const { data } = await toRaster(
+    image.clone().resize(48, 48, { fit: "fill" }).toColourspace("srgb").ensureAlpha(),
+  );
   let [light, cover] = [0, 0];
   for (let at = 0; at < data.length; at += 4) {
     const alpha = data[at + 3] ?? 0;
@@ -51,12 +53,19 @@ async function open(bytes: Uint8Array, format: ImageFormat): Promise<Raster> {
   checkPixels(width, height);
   const scale = Math.min(
     1,
-    Math.max(LONGEST_SIDE / Math.max(width, height), Math.min(TALL_WIDTH / width, TALLEST / height)),
+    Math.max(
+      LONGEST_SIDE / Math.max(width, height),
+      Math.min(TALL_WIDTH / width, TALLEST / height),
+    ),
   );
   const background = hasAlpha && format !== "heic" ? await groundFor(image) : "white";
   const sized = (side: number) => Math.max(1, Math.round(side * scale));
   return toRaster(
-    image.autoOrient().resize(sized(width), sized(height), { fit: "fill" }).flatten({ background }).toColourspace("srgb"),
+    image
+      .autoOrient()
+      .resize(sized(width), sized(height), { fit: "fill" })
+      .flatten({ background })
+      .toColourspace("srgb"),
   );
 }
 

@@ -44,7 +44,9 @@ function takePatch(map: Float32Array, width: number, seed: number) {
     if (x < width - 1) waiting.push(at + 1);
     waiting.push(at - width, at + width);
   }
-  const outline = [...rows].flatMap(([y, ends]) => ends.map((x): [number, number] => [x + 0.5, y + 0.5]));
+  const outline = [...rows].flatMap(([y, ends]) =>
+    ends.map((x): [number, number] => [x + 0.5, y + 0.5]),
+  );
   return { outline, likelihood: sum / count };
 }
 
@@ -53,7 +55,10 @@ function tightestBox(outline: [number, number][]): Box {
   const area = (box: Box) => (box.width + 1) * (box.height + 1);
   const level = boxAround(outline, 0);
   let best = level;
-  for (const [reach, step] of [[45, 3], [2, 0.5]] as const) {
+  for (const [reach, step] of [
+    [45, 3],
+    [2, 0.5],
+  ] as const) {
     const middle = best.angle;
     for (let turn = -reach; turn <= reach; turn += step) {
       const box = boxAround(outline, middle + turn * DEGREE);

@@ -6,12 +6,21 @@ import { recognize } from "./recognize";
 
 export { loadModels } from "./models";
 
-export async function readImage(bytes: Uint8Array, format: ImageFormat, input: number): Promise<Evidence> {
+export async function readImage(
+  bytes: Uint8Array,
+  format: ImageFormat,
+  input: number,
+): Promise<Evidence> {
   const image = await decode(bytes, format);
   const lines = [];
   for (const box of await detect(image, 960 / Math.max(image.width, image.height))) {
     lines.push(await recognize(image, box));
   }
   const { width, height } = image;
-  return { input, stated: [], lines, image: { width, height, qrLinks: [], poster: { input, crop: null } } };
+  return {
+    input,
+    stated: [],
+    lines,
+    image: { width, height, qrLinks: [], poster: { input, crop: null } },
+  };
 }

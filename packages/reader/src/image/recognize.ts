@@ -33,8 +33,10 @@ function cutOut({ data, width, height }: Raster, box: Box, columns: number): Flo
       const below = above + width * 3;
       const target = Math.floor(row / samples) * columns + Math.floor(column / samples);
       for (let channel = 0; channel < 3; channel++) {
-        const upper = (data[above + channel] ?? 0) * (1 - right) + (data[above + 3 + channel] ?? 0) * right;
-        const lower = (data[below + channel] ?? 0) * (1 - right) + (data[below + 3 + channel] ?? 0) * right;
+        const upper =
+          (data[above + channel] ?? 0) * (1 - right) + (data[above + 3 + channel] ?? 0) * right;
+        const lower =
+          (data[below + channel] ?? 0) * (1 - right) + (data[below + 3 + channel] ?? 0) * right;
         const at = (2 - channel) * HEIGHT * columns + target;
         planes[at] = (planes[at] ?? 0) + (upper * (1 - down) + lower * down) * weight;
       }

@@ -11,7 +11,12 @@ const KNOWN_VENUE_CONFIDENCE = 0.9;
 /** An end is as sure as the start that it was printed with. */
 function untilField(choices: Choice[], start: Field): Field {
   const value = chosen(choices)?.until ?? null;
-  return { value, confidence: value ? start.confidence : 0, alternatives: [], origin: value ? start.origin : null };
+  return {
+    value,
+    confidence: value ? start.confidence : 0,
+    alternatives: [],
+    origin: value ? start.origin : null,
+  };
 }
 
 export function toCandidate(draft: Draft, venues: KnownVenue[]): EventCandidate {

@@ -12,7 +12,10 @@ export interface Choice {
 
 export type Signals<Weights> = Record<keyof Weights, number | boolean | undefined>;
 
-export function weigh<Name extends string>(weights: Record<Name, number>, signals: Signals<Record<Name, number>>): number {
+export function weigh<Name extends string>(
+  weights: Record<Name, number>,
+  signals: Signals<Record<Name, number>>,
+): number {
   let score = 0;
   for (const name in weights) score += weights[name] * Number(signals[name] ?? 0);
   return score;
@@ -43,7 +46,10 @@ export function ranked<Option extends Choice>(choices: Option[]): Option[] {
 }
 
 /** The choice that fills the field, if any is good enough. */
-export function chosen<Option extends Choice>(choices: Option[], from = FILLED_FROM): Option | undefined {
+export function chosen<Option extends Choice>(
+  choices: Option[],
+  from = FILLED_FROM,
+): Option | undefined {
   const [best] = ranked(choices);
   return best && best.score >= from ? best : undefined;
 }

@@ -25,9 +25,12 @@ export function todayAt(now: Instant, zone: string): string {
 /** A month printed with no day, as in "March at Salt Cellar". */
 export function monthHeading(passage: Passage): Pick<DateContext, "month" | "year"> | undefined {
   if (passage.text.length > LONGEST_HEADING) return undefined;
-  const { month = "", year } = MONTH_HEADING.exec(claim(passage.lower, passage.dates))?.groups ?? {};
+  const { month = "", year } =
+    MONTH_HEADING.exec(claim(passage.lower, passage.dates))?.groups ?? {};
   const isWord = month.length <= 3 && !year && passage.text.length > 4 && month !== "may";
-  return month && !isWord ? { month: MONTHS.get(month), year: year ? Number(year) : undefined } : undefined;
+  return month && !isWord
+    ? { month: MONTHS.get(month), year: year ? Number(year) : undefined }
+    : undefined;
 }
 
 /** `everything` is the whole share, since a month printed on one slide applies to the others. */
@@ -38,7 +41,10 @@ export function contextFor(
 ): Context {
   const heading = [...passages, ...everything].map(monthHeading).find(Boolean);
   const provesDayFirst = passages.some(({ dates, text }) =>
-    dates.some(({ form, from, to }) => form === "numeric" && /(?:^|[a-z] )(?:1[3-9]|[23]\d)[./]\d/i.test(text.slice(from, to))),
+    dates.some(
+      ({ form, from, to }) =>
+        form === "numeric" && /(?:^|[a-z] )(?:1[3-9]|[23]\d)[./]\d/i.test(text.slice(from, to)),
+    ),
   );
   return {
     today: todayAt(now, zone),

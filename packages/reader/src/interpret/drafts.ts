@@ -7,7 +7,15 @@ import { titlesInText } from "./title-in-text";
 import { chooseWhen } from "./when";
 import { chooseAddress, chooseVenue } from "./where";
 
-export const FIELDS = ["title", "date", "start", "venue_name", "address", "price_text", "ticket_url"] as const;
+export const FIELDS = [
+  "title",
+  "date",
+  "start",
+  "venue_name",
+  "address",
+  "price_text",
+  "ticket_url",
+] as const;
 export type FieldName = (typeof FIELDS)[number];
 
 /** An event with every reading of each field still open. */
@@ -61,7 +69,14 @@ export function draftFromStated(event: StatedEvent, input: number, described: Dr
     const value = event[field];
     if (!value) return described[field];
     const origin: Origin = { input, from: event.from, text: value };
-    return [{ value, score: STATED, origin, until: field === "date" || field === "start" ? until[field] : null }];
+    return [
+      {
+        value,
+        score: STATED,
+        origin,
+        until: field === "date" || field === "start" ? until[field] : null,
+      },
+    ];
   });
   return {
     ...fields,
@@ -79,7 +94,8 @@ export function filledFrom(draft: Draft, shared: Draft, fields: readonly FieldNa
     ...draft,
     ...eachField((field) => {
       const [own, common] = [chosen(draft[field]), chosen(shared[field])];
-      const isLacking = fields.includes(field) && common && (!own || (own.score < 1 && common.score > own.score));
+      const isLacking =
+        fields.includes(field) && common && (!own || (own.score < 1 && common.score > own.score));
       return isLacking ? [...shared[field], ...draft[field]] : draft[field];
     }),
   };

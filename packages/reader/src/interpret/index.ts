@@ -21,7 +21,12 @@ function statedDrafts({ stated, input }: Evidence, options: ReadOptions): Draft[
   });
 }
 
-function writtenDrafts(evidence: Evidence, passages: Passage[], everything: Passage[], options: ReadOptions): Draft[] {
+function writtenDrafts(
+  evidence: Evidence,
+  passages: Passage[],
+  everything: Passage[],
+  options: ReadOptions,
+): Draft[] {
   const { input, image, imageUrl, postedAt } = evidence;
   const context = contextFor(passages, everything, { ...options, now: postedAt ?? options.now });
   const qrLinks = (image?.qrLinks ?? []).map((value) => ({
@@ -38,7 +43,9 @@ function writtenDrafts(evidence: Evidence, passages: Passage[], everything: Pass
 
 /** The events that a share's evidence describes, read together. */
 export function interpret(share: Evidence[], options: ReadOptions): EventCandidate[] {
-  const passages = share.map(({ lines, input, image }) => toPassages(lines, { input, from: image ? "image" : "text" }));
+  const passages = share.map(({ lines, input, image }) =>
+    toPassages(lines, { input, from: image ? "image" : "text" }),
+  );
   const drafts = share.map((evidence, index) =>
     evidence.stated.length > 0
       ? statedDrafts(evidence, options)

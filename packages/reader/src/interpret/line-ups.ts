@@ -13,7 +13,8 @@ const ROW_TITLE_FROM = 0;
 
 const venueAfterName = ({ phrases }: Passage) =>
   phrases.flatMap(({ text }) => cuedVenues(text)).find(({ cue, from }) => cue === "at" && from > 2);
-const isTimedName = (passage: Passage) => hasName(passage) && passage.times.some(({ role }) => role === "plain");
+const isTimedName = (passage: Passage) =>
+  hasName(passage) && passage.times.some(({ role }) => role === "plain");
 
 /** One day's several events: each line names its own venue or, in a line-up, its own time. */
 function eventsOfDay(passages: Passage[], context: Context, inLineUp: boolean): Draft[] {
@@ -22,17 +23,38 @@ function eventsOfDay(passages: Passage[], context: Context, inLineUp: boolean): 
   const isListing = venues.size >= (inLineUp || placed.every(isTimedName) ? 2 : 3);
   const rows = isListing ? placed : inLineUp ? passages.filter(isTimedName) : [];
   if (rows.length < 2) return [draftFrom(passages, context)];
-  const day = draftFrom(passages.filter((passage) => !rows.includes(passage) || passage.dates.length > 0), context);
-  return rows.map((row) => filledFrom(draftFrom([row], context), day, isListing ? ["date"] : ["date", "venue_name", "address"]));
+  const day = draftFrom(
+    passages.filter((passage) => !rows.includes(passage) || passage.dates.length > 0),
+    context,
+  );
+  return rows.map((row) =>
+    filledFrom(
+      draftFrom([row], context),
+      day,
+      isListing ? ["date"] : ["date", "venue_name", "address"],
+    ),
+  );
 }
 
 /** Rows that have passed belong with those still to come, not to next year. */
 function contextOfRows(rows: Passage[][], context: Context): Context {
   const isUnderWay = rows
-    .map((row) => chosen(draftFrom(row.filter(({ dates }) => dates.length > 0), context).date)?.value)
+    .map(
+      (row) =>
+        chosen(
+          draftFrom(
+            row.filter(({ dates }) => dates.length > 0),
+            context,
+          ).date,
+        )?.value,
+    )
     .some((date) => date && daysBetween(context.today, date) <= CALENDAR_DAYS);
-  const allHaveMonths = rows.every((row) => row.some(({ dates }) => dates.some(({ day, month = context.month }) => day && month)));
-  return isUnderWay && allHaveMonths ? { ...context, today: addDays(context.today, -CALENDAR_DAYS) } : context;
+  const allHaveMonths = rows.every((row) =>
+    row.some(({ dates }) => dates.some(({ day, month = context.month }) => day && month)),
+  );
+  return isUnderWay && allHaveMonths
+    ? { ...context, today: addDays(context.today, -CALENDAR_DAYS) }
+    : context;
 }
 
 /** One draft for each event that the passages describe. */
@@ -45,6 +67,10 @@ export function draftsFrom(passages: Passage[], context: Context): Draft[] {
   const isTour = rows.every(({ venue_name, address }) => chosen(venue_name) ?? chosen(address));
   if (titled.length < 2 && !isTour) return [draftFrom(passages, context)];
   const shared = draftFrom(sections.shared, context);
-  const inherited = FIELDS.filter((field) => field !== "date" && (field !== "title" || titled.length < 2));
-  return (titled.length < 2 ? rows : rows.filter(({ title }) => chosen(title))).map((row) => filledFrom(row, shared, inherited));
+  const inherited = FIELDS.filter(
+    (field) => field !== "date" && (field !== "title" || titled.length < 2),
+  );
+  return (titled.length < 2 ? rows : rows.filter(({ title }) => chosen(title))).map((row) =>
+    filledFrom(row, shared, inherited),
+  );
 }

@@ -12,21 +12,36 @@ const valueOf = (draft: Draft, field: FieldName) => chosen(draft[field])?.value;
 
 function differ(a: Draft, b: Draft, field: FieldName): boolean {
   const [first, second] = [valueOf(a, field), valueOf(b, field)];
-  return !!first && !!second && !ranked(a[field]).some(({ value, score }) => value === second && score > 0) && !ranked(b[field]).some(({ value, score }) => value === first && score > 0);
+  return (
+    !!first &&
+    !!second &&
+    !ranked(a[field]).some(({ value, score }) => value === second && score > 0) &&
+    !ranked(b[field]).some(({ value, score }) => value === first && score > 0)
+  );
 }
 
 function shareTitle(a: Draft, b: Draft): boolean {
-  const titles = ({ title }: Draft) => ranked(title).slice(0, TITLES_COMPARED).map(({ value }) => value);
+  const titles = ({ title }: Draft) =>
+    ranked(title)
+      .slice(0, TITLES_COMPARED)
+      .map(({ value }) => value);
   const names = (one: Draft, other: Draft) =>
-    titles(other).some((title) => titleSimilarity(valueOf(one, "title") ?? "", title) >= SIMILAR_TITLE);
+    titles(other).some(
+      (title) => titleSimilarity(valueOf(one, "title") ?? "", title) >= SIMILAR_TITLE,
+    );
   return names(a, b) || names(b, a);
 }
 
 function isSameEvent(a: Draft, b: Draft): boolean {
   if (differ(a, b, "date")) return false;
-  if (shareTitle(a, b)) return !differ(a, b, "start") || [a, b].some(({ start }) => /door/i.test(chosen(start)?.origin.text ?? ""));
+  if (shareTitle(a, b))
+    return (
+      !differ(a, b, "start") ||
+      [a, b].some(({ start }) => /door/i.test(chosen(start)?.origin.text ?? ""))
+    );
   const venues = [a, b].map((draft) => valueOf(draft, "venue_name"));
-  const isElsewhere = venues[0] && venues[1] && titleSimilarity(venues[0], venues[1]) < SIMILAR_TITLE;
+  const isElsewhere =
+    venues[0] && venues[1] && titleSimilarity(venues[0], venues[1]) < SIMILAR_TITLE;
   const isUnnamed = [a, b].some(({ title }) => !chosen(title, OWN_TITLE));
   return isUnnamed && !isElsewhere && !differ(a, b, "start");
 }
@@ -44,9 +59,12 @@ function joined(a: Draft, b: Draft): Draft {
 
 /** A date makes an event. So does a time with a name, when nothing else in the share has a date. */
 function eventTest(drafts: Draft[]): (draft: Draft) => boolean {
-  const isDated = (draft: Draft) => !!chosen(draft.date, 0) || (!!chosen(draft.date) && !!(chosen(draft.start) ?? chosen(draft.venue_name)));
+  const isDated = (draft: Draft) =>
+    !!chosen(draft.date, 0) ||
+    (!!chosen(draft.date) && !!(chosen(draft.start) ?? chosen(draft.venue_name)));
   if (drafts.some(isDated)) return (draft) => isDated(draft) || draft.isStated;
-  return (draft) => draft.isStated || (!!chosen(draft.start) && !!chosen(draft.title) && draft.isTyped);
+  return (draft) =>
+    draft.isStated || (!!chosen(draft.start) && !!chosen(draft.title) && draft.isTyped);
 }
 
 /** The events of a whole share, given each input's drafts. Drafts of one input never merge. */
@@ -57,7 +75,8 @@ export function mergeInputs(inputs: Draft[][]): Draft[] {
     const added: Draft[] = [];
     const open = new Set(events.keys());
     for (const draft of drafts.filter(isEvent)) {
-      const at = [...open].find((index) => events[index] && isSameEvent(events[index], draft)) ?? -1;
+      const at =
+        [...open].find((index) => events[index] && isSameEvent(events[index], draft)) ?? -1;
       const same = events[at];
       if (same) events[at] = joined(same, draft);
       else added.push(draft);
@@ -70,8 +89,14 @@ export function mergeInputs(inputs: Draft[][]): Draft[] {
     const isAboutOne = events.length === 1 || events.some((event) => shareTitle(event, extra));
     events = events.map((event) => {
       if (shareTitle(event, extra)) return joined(event, extra);
-      if (events.length > 1) return isAboutOne ? event : filledFrom(event, extra, PLACE_AND_TICKETS);
-      return filledFrom({ ...event, poster: event.poster ?? extra.poster }, extra, [...PLACE_AND_TICKETS, "title", "start", "price_text"]);
+      if (events.length > 1)
+        return isAboutOne ? event : filledFrom(event, extra, PLACE_AND_TICKETS);
+      return filledFrom({ ...event, poster: event.poster ?? extra.poster }, extra, [
+        ...PLACE_AND_TICKETS,
+        "title",
+        "start",
+        "price_text",
+      ]);
     });
   }
   return events;

@@ -16,7 +16,10 @@ export interface Passage extends Scan, Omit<Line, "text" | "box"> {
 
 const MOST_LINES = 600;
 const LONGEST_LINE = 400;
-const SENTENCE = new RegExp(`.{1,${LONGEST_LINE}}(?:[.!?] |$)|.{1,${LONGEST_LINE}} |.{1,${LONGEST_LINE}}`, "g");
+const SENTENCE = new RegExp(
+  `.{1,${LONGEST_LINE}}(?:[.!?] |$)|.{1,${LONGEST_LINE}} |.{1,${LONGEST_LINE}}`,
+  "g",
+);
 
 /** A line that holds several events is cut so that each part has one date. */
 function cutBetweenDates(line: Scan): string[] {
@@ -28,7 +31,9 @@ function cutBetweenDates(line: Scan): string[] {
     const between = phrases.filter(({ from, to }) => from >= previous && to <= date.from);
     const [last] = between.slice(-1);
     if (!last) return [];
-    const stop = [...line.text.slice(previous, last.to).matchAll(/[.!;|] |,? (?:and|y|then) /g)].at(-1);
+    const stop = [...line.text.slice(previous, last.to).matchAll(/[.!;|] |,? (?:and|y|then) /g)].at(
+      -1,
+    );
     if (leadsWithDate) return [date.from];
     return [stop ? previous + stop.index + stop[0].length : last.from];
   });
@@ -59,7 +64,12 @@ export function toPassages(lines: Line[], source: Pick<Origin, "input" | "from">
   });
   for (const passage of passages) {
     const label = labelAlone(passage.text);
-    const next = label && nearest(passage, passages.filter(({ box }) => box.y > passage.box.y - passage.box.height / 2));
+    const next =
+      label &&
+      nearest(
+        passage,
+        passages.filter(({ box }) => box.y > passage.box.y - passage.box.height / 2),
+      );
     if (next?.phrases[0]) next.phrases[0].label ??= label;
   }
   return passages;

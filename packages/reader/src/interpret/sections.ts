@@ -13,8 +13,10 @@ export interface Sections {
 /** Where each event's words stand from its date. */
 type Layout = "beside" | "below" | "above";
 
-const median = (values: number[]) => values.toSorted((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
-const keyOf = ({ month, day, weekday, daysAhead }: DateMention) => (day ? `${month}/${day}` : `${weekday ?? `+${daysAhead}`}`);
+const median = (values: number[]) =>
+  values.toSorted((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
+const keyOf = ({ month, day, weekday, daysAhead }: DateMention) =>
+  day ? `${month}/${day}` : `${weekday ?? `+${daysAhead}`}`;
 
 /** The lines whose dates each start a row: the largest family of dates printed alike. */
 function anchorsIn(passages: Passage[]): Passage[] {
@@ -26,17 +28,32 @@ function anchorsIn(passages: Passage[]): Passage[] {
   const singleDays = withDay.filter(({ date }) => !date.until);
   // "This week, March 1-7" heads rows that give only weekdays.
   const pool = singleDays.length > 1 || singleDays.length === withDay.length ? withDay : [];
-  const candidates = pool.length > 1 ? pool : singleDays.length === 1 && dated.length < 4 ? [] : dated.filter(({ date }) => !hasDay(date));
+  const candidates =
+    pool.length > 1
+      ? pool
+      : singleDays.length === 1 && dated.length < 4
+        ? []
+        : dated.filter(({ date }) => !hasDay(date));
   const families = candidates.map(({ passage }) =>
     candidates.filter((other) => likeness(other.passage.box.height, passage.box.height) > 0.62),
   );
   const family = families.sort((a, b) => b.length - a.length)[0] ?? [];
-  const rows = family.filter(({ date }, index) => !(index === 0 && date.until && family.length > 2 && !family[1]?.date.until));
-  return new Set(rows.map(({ date }) => keyOf(date))).size > 1 ? rows.map(({ passage }) => passage) : [];
+  const rows = family.filter(
+    ({ date }, index) =>
+      !(index === 0 && date.until && family.length > 2 && !family[1]?.date.until),
+  );
+  return new Set(rows.map(({ date }) => keyOf(date))).size > 1
+    ? rows.map(({ passage }) => passage)
+    : [];
 }
 
 function layoutOf(anchors: Passage[], named: Passage[]): Layout {
-  const isLevel = (anchor: Passage) => hasName(anchor) || named.some(({ box }) => placeOf(box, anchor.box).gapAcross < -0.4 * Math.min(box.height, anchor.box.height));
+  const isLevel = (anchor: Passage) =>
+    hasName(anchor) ||
+    named.some(
+      ({ box }) =>
+        placeOf(box, anchor.box).gapAcross < -0.4 * Math.min(box.height, anchor.box.height),
+    );
   const reach = (anchor: Passage, direction: number) =>
     Math.min(
       4,
@@ -45,9 +62,15 @@ function layoutOf(anchors: Passage[], named: Passage[]): Layout {
         .filter(({ below, gapAlong }) => below * direction > 0 && gapAlong < 0)
         .map(({ gapAcross }) => Math.max(0, gapAcross) / anchor.box.height),
     );
-  const total = (direction: number) => anchors.reduce((sum, anchor) => sum + reach(anchor, direction), 0);
-  const opensLine = (anchor: Passage) => anchor.placed || !/^(?:at|en|@)/i.test(anchor.phrases[0]?.text ?? "");
-  if (anchors.filter((anchor) => isLevel(anchor) && opensLine(anchor)).length >= 0.6 * anchors.length) return "beside";
+  const total = (direction: number) =>
+    anchors.reduce((sum, anchor) => sum + reach(anchor, direction), 0);
+  const opensLine = (anchor: Passage) =>
+    anchor.placed || !/^(?:at|en|@)/i.test(anchor.phrases[0]?.text ?? "");
+  if (
+    anchors.filter((anchor) => isLevel(anchor) && opensLine(anchor)).length >=
+    0.6 * anchors.length
+  )
+    return "beside";
   return total(-1) < total(1) - 0.2 ? "above" : "below";
 }
 
@@ -57,7 +80,8 @@ function cutBetween(upper: Passage, lower: Passage, others: Passage[], layout: L
   const boxes = [upper, ...between, lower].map(({ box }) => box).sort((a, b) => a.y - b.y);
   const gaps = boxes.slice(1).map((box, index) => {
     const above = boxes[index] ?? box;
-    const isExpected = layout === "above" ? index === 0 : placeOf(box, lower.box).gapAcross < -0.4 * box.height;
+    const isExpected =
+      layout === "above" ? index === 0 : placeOf(box, lower.box).gapAcross < -0.4 * box.height;
     const bonus = isExpected ? 0.4 * Math.min(box.height, above.height) : 0;
     const floor = Math.max(...boxes.slice(0, index + 1).map(bottomOf));
     const ceiling = Math.min(...boxes.slice(index + 1).map(topOf));
@@ -67,23 +91,33 @@ function cutBetween(upper: Passage, lower: Passage, others: Passage[], layout: L
 }
 
 function rowsOfColumn(anchors: Passage[], others: Passage[], layout: Layout): Passage[][] {
-  const cuts = anchors.slice(1).map((anchor, index) => cutBetween(anchors[index] ?? anchor, anchor, others, layout));
+  const cuts = anchors
+    .slice(1)
+    .map((anchor, index) => cutBetween(anchors[index] ?? anchor, anchor, others, layout));
   const [first, last] = [anchors[0], anchors.at(-1)];
   if (!first || !last) return [];
   // The outer rows reach as far as the inner ones do.
   const lone = (isFar: boolean) => first.box.height * (isFar ? 4 : 0.6);
-  const up = cuts.length ? median(cuts.map((cut, index) => (anchors[index + 1]?.box.y ?? 0) - cut)) : lone(layout === "above");
-  const down = cuts.length ? Math.max(...cuts.map((cut, index) => cut - (anchors[index]?.box.y ?? 0))) : lone(layout !== "above");
+  const up = cuts.length
+    ? median(cuts.map((cut, index) => (anchors[index + 1]?.box.y ?? 0) - cut))
+    : lone(layout === "above");
+  const down = cuts.length
+    ? Math.max(...cuts.map((cut, index) => cut - (anchors[index]?.box.y ?? 0)))
+    : lone(layout !== "above");
   const limits = [first.box.y - up, ...cuts, last.box.y + down];
   return anchors.map((anchor, index) => [
     anchor,
-    ...others.filter(({ box }) => box.y >= (limits[index] ?? 0) && box.y < (limits[index + 1] ?? 0)),
+    ...others.filter(
+      ({ box }) => box.y >= (limits[index] ?? 0) && box.y < (limits[index + 1] ?? 0),
+    ),
   ]);
 }
 
 /** Dates stand in several columns only where some are side by side. */
 function columnsOf(anchors: Passage[]): Passage[][] {
-  const isAbreast = anchors.some((a) => anchors.some((b) => a !== b && Math.abs(a.box.y - b.box.y) < a.box.height / 2));
+  const isAbreast = anchors.some((a) =>
+    anchors.some((b) => a !== b && Math.abs(a.box.y - b.box.y) < a.box.height / 2),
+  );
   if (!isAbreast) return [anchors];
   const columns: Passage[][] = [];
   for (const anchor of anchors.toSorted((a, b) => a.box.x - b.box.x)) {
@@ -112,7 +146,13 @@ export function sectionsOf(passages: Passage[]): Sections | null {
   const layout = layoutOf(anchors, others.filter(hasName));
   const order = (passage: Passage | undefined) => (passage ? passages.indexOf(passage) : 0);
   const rows = columns
-    .flatMap((column) => rowsOfColumn(column, others.filter((other) => columnFor(other, columns, layout) === column), layout))
+    .flatMap((column) =>
+      rowsOfColumn(
+        column,
+        others.filter((other) => columnFor(other, columns, layout) === column),
+        layout,
+      ),
+    )
     .sort((a, b) => order(a[0]) - order(b[0]))
     .map((row) => row.sort((a, b) => order(a) - order(b)));
   const taken = new Set(rows.flat());

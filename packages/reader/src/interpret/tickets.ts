@@ -4,8 +4,16 @@ import { isBeside, type Passage } from "./passages";
 
 const MOST_TIERS = 3;
 const PRICE_SCORES = { together: 2.5, scattered: 0.5, oneOfSeveral: -1 };
-const LINK_WEIGHTS = { typed: 2, printed: -1.5, seller: 2, cued: 2, hasPath: 0.8, notForTickets: -6 };
-const TICKET_CUE = /\b(?:tickets?|tix|rsvp|regist\w+|sign up|book|entradas?|boletos?|reserv\w+|inscri\w+)\b|🎟|🎫/u;
+const LINK_WEIGHTS = {
+  typed: 2,
+  printed: -1.5,
+  seller: 2,
+  cued: 2,
+  hasPath: 0.8,
+  notForTickets: -6,
+};
+const TICKET_CUE =
+  /\b(?:tickets?|tix|rsvp|regist\w+|sign up|book|entradas?|boletos?|reserv\w+|inscri\w+)\b|🎟|🎫/u;
 
 /** The ways to get in, as one text: "$10 adv / $15 door". */
 export function choosePrice(passages: Passage[]): Choice[] {
@@ -16,7 +24,8 @@ export function choosePrice(passages: Passage[]): Choice[] {
   const labels = [...new Set(tiers.map(({ value }) => value))];
   const [first] = tiers;
   if (!first) return [];
-  const isTogether = labels.length <= MOST_TIERS && priced.slice(1).every((passage) => isBeside(passage, priced));
+  const isTogether =
+    labels.length <= MOST_TIERS && priced.slice(1).every((passage) => isBeside(passage, priced));
   return [
     {
       value: labels.slice(0, MOST_TIERS).join(" / "),

@@ -35,7 +35,8 @@ const WEIGHTS = {
   extraWords: -0.4,
 };
 
-const SUPPORT = /^(?:w\/|with|feat|ft|featuring|con|hosted by|presented by|music by|sounds by|by|plus)\b|\bpresent(?:s|a|an)?$|^@/i;
+const SUPPORT =
+  /^(?:w\/|with|feat|ft|featuring|con|hosted by|presented by|music by|sounds by|by|plus)\b|\bpresent(?:s|a|an)?$|^@/i;
 
 /** The phrase with the chosen venue's words taken out, which may leave a part on either side. */
 export function apartFromVenue(phrase: Phrase, venue: VenueChoice | undefined): string[] {
@@ -60,12 +61,19 @@ export function titlesInText(passages: Passage[], venue: VenueChoice | undefined
           const signals = {
             base: true,
             labelled: phrase.label === "title" && found !== "headliner",
-            heading: passage.heading && text.length > 0.5 * phrase.text.length && phrase === passage.phrases[0],
+            heading:
+              passage.heading &&
+              text.length > 0.5 * phrase.text.length &&
+              phrase === passage.phrases[0],
             quoted: found === "quoted",
             introduced: found === "introduced",
             headliner: found === "headliner",
             fragment: found === "proper" || found === "between-chatter",
-            ownLine: found === "whole" && passage.phrases.length === 1 && !passage.dates.length && !passage.times.length,
+            ownLine:
+              found === "whole" &&
+              passage.phrases.length === 1 &&
+              !passage.dates.length &&
+              !passage.times.length,
             first: false,
             capitalized,
             eventWord: countIn(EVENT_WORDS, text) > 0,
@@ -75,7 +83,9 @@ export function titlesInText(passages: Passage[], venue: VenueChoice | undefined
             chatterInName: capitalized && Math.min(2, chatter),
             chatterInProse: !capitalized && Math.min(2, chatter),
             allChatter: shareIn(CHATTER, text) > 0.6,
-            smallPrint: shareIn(SMALL_PRINT, text) + Number(phrase.label === "other" || phrase.label === "venue"),
+            smallPrint:
+              shareIn(SMALL_PRINT, text) +
+              Number(phrase.label === "other" || phrase.label === "venue"),
             support: SUPPORT.test(text) || (SUPPORT.test(phrase.text) && found !== "introduced"),
             question: found === "whole" && phrase.text.endsWith("?"),
             area: isAreaName(text),

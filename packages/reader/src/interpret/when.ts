@@ -57,8 +57,11 @@ export interface DateChoice extends Choice {
 function dateChoices(passages: Passage[], context: Context): DateChoice[] {
   const timed = passages.filter(({ times }) => times.length > 0);
   const mentions = passages.flatMap((passage) => passage.dates.map((date) => ({ passage, date })));
-  const hasCalendarDate = mentions.some(({ date }) => hasDay(date) && !date.aside && date.form !== "dotted");
-  const loneWeekday = mentions.find(({ date }) => !date.day && date.weekday !== undefined)?.date.weekday;
+  const hasCalendarDate = mentions.some(
+    ({ date }) => hasDay(date) && !date.aside && date.form !== "dotted",
+  );
+  const loneWeekday = mentions.find(({ date }) => !date.day && date.weekday !== undefined)?.date
+    .weekday;
   return mentions.flatMap(({ passage, date }, order) => {
     const weekday = date.weekday ?? (date.swappable ? loneWeekday : undefined);
     const written = passage.lower.slice(date.from, date.to);
@@ -93,9 +96,14 @@ function startChoices(passages: Passage[]): Choice[] {
   const starts = mentions.filter(({ time }) => time.role !== "end");
   const closing = mentions.find(({ time }) => time.role === "end")?.time.start;
   const orderOf = (time: TimeMention) =>
-    starts.filter((other) => other.time.role === time.role).findIndex((other) => other.time === time);
+    starts
+      .filter((other) => other.time.role === time.role)
+      .findIndex((other) => other.time === time);
   return starts.flatMap(({ passage, time }) => {
-    const { start, end, otherStart } = resolveTime({ start: time.start, end: time.end ?? closing }, morning);
+    const { start, end, otherStart } = resolveTime(
+      { start: time.start, end: time.end ?? closing },
+      morning,
+    );
     const score = weigh(TIME_WEIGHTS, {
       base: true,
       show: time.role === "show",
@@ -109,7 +117,9 @@ function startChoices(passages: Passage[]): Choice[] {
       doubtfulOcr: ocrDoubt(passage),
     });
     const choice = { value: start, until: end, score, origin: passage.origin };
-    return otherStart ? [choice, { ...choice, value: otherStart, until: null, score: score - 4 }] : [choice];
+    return otherStart
+      ? [choice, { ...choice, value: otherStart, until: null, score: score - 4 }]
+      : [choice];
   });
 }
 
@@ -125,8 +135,13 @@ function settle(date: DateChoice, start: Choice | undefined, context: Context): 
   return date.repeats && isOver ? [moved(7), { ...date, score: date.score - 2 }] : [date];
 }
 
-export function chooseWhen(passages: Passage[], context: Context): { date: Choice[]; start: Choice[] } {
+export function chooseWhen(
+  passages: Passage[],
+  context: Context,
+): { date: Choice[]; start: Choice[] } {
   const start = startChoices(passages);
-  const date = dateChoices(passages, context).flatMap((choice) => settle(choice, chosen(start), context));
+  const date = dateChoices(passages, context).flatMap((choice) =>
+    settle(choice, chosen(start), context),
+  );
   return { date, start };
 }

@@ -1,7 +1,15 @@
 import { knownVenueIn, matchVenue } from "../known-venues";
 import { isAreaName, isTownName } from "../words/addresses";
 import { isCapitalized, isTitleCased, readableCase } from "../words/casing";
-import { CHATTER, countIn, EVENT_WORDS, NOT_PLACES, PLACE_WORDS, shareIn, SMALL_PRINT } from "../words/lists";
+import {
+  CHATTER,
+  countIn,
+  EVENT_WORDS,
+  NOT_PLACES,
+  PLACE_WORDS,
+  shareIn,
+  SMALL_PRINT,
+} from "../words/lists";
 import type { Phrase } from "../words/phrases";
 import { letterCount, type Span, wordsOf } from "../words/spans";
 import { type CuedVenue, cuedVenues, withoutWhereabouts } from "../words/venue-names";
@@ -52,16 +60,30 @@ function candidatesIn(phrase: Phrase, { venues }: Context): Candidate[] {
   return [
     ...cued,
     ...(cued.some(({ cue }) => cue === "at") && phrase.label !== "venue" ? [] : [whole]),
-    ...(known && !isCovered && known !== whole.name && wordsOf(known).length > 1 ? [{ name: known, from, to: from + known.length }] : []),
-  ].filter(({ name }) => letterCount(name) >= 2 && !isAreaName(name) && !NOT_PLACES.has(fold(name)));
+    ...(known && !isCovered && known !== whole.name && wordsOf(known).length > 1
+      ? [{ name: known, from, to: from + known.length }]
+      : []),
+  ].filter(
+    ({ name }) => letterCount(name) >= 2 && !isAreaName(name) && !NOT_PLACES.has(fold(name)),
+  );
 }
 
 /** Whether one of the spans comes straight after the phrase, on its line or the next. */
-function isFollowedBy(spansOf: (passage: Passage) => Span[], phrase: Phrase, passage: Passage, all: Passage[]) {
+function isFollowedBy(
+  spansOf: (passage: Passage) => Span[],
+  phrase: Phrase,
+  passage: Passage,
+  all: Passage[],
+) {
   if (spansOf(passage).some(({ from }) => from >= phrase.to && from - phrase.to <= 4)) return true;
   return (
     passage.text.length - phrase.to <= 1 &&
-    all.some((next) => spansOf(next)[0]?.from === 0 && next.box.y > passage.box.y && linesApart(passage, next) < 0.9)
+    all.some(
+      (next) =>
+        spansOf(next)[0]?.from === 0 &&
+        next.box.y > passage.box.y &&
+        linesApart(passage, next) < 0.9,
+    )
   );
 }
 
@@ -80,7 +102,10 @@ export function chooseVenue(passages: Passage[], context: Context): VenueChoice[
   return passages.flatMap((passage) =>
     passage.phrases.flatMap((phrase) =>
       candidatesIn(phrase, context).map(({ name, cue, ...span }) => {
-        const known = context.venues.length > 0 && wordsOf(name).length <= 6 && matchVenue({ name }, context.venues);
+        const known =
+          context.venues.length > 0 &&
+          wordsOf(name).length <= 6 &&
+          matchVenue({ name }, context.venues);
         const isFirst = phrase === named[0]?.phrases[0];
         const endsPhrase = phrase.text.length - span.to <= 1;
         const score = weigh(WEIGHTS, {
@@ -94,16 +119,27 @@ export function chooseVenue(passages: Passage[], context: Context): VenueChoice[
           placeWord: countIn(PLACE_WORDS, name) > 0,
           beforeAddress: endsPhrase && isFollowedBy(streetsOf, phrase, passage, withStreet),
           nearAddress: withStreet.includes(passage) || isBeside(passage, withStreet),
-          beforeTown: isFollowedBy(townsOf, phrase, passage, withTown) || isAreaName(phrase.text.split(", ")[1] ?? ""),
+          beforeTown:
+            isFollowedBy(townsOf, phrase, passage, withTown) ||
+            isAreaName(phrase.text.split(", ")[1] ?? ""),
           withDateOrTime: withWhen.includes(passage) || isBeside(passage, withWhen),
-          lastOfDetails: !passage.placed && !cue && !isFirst && isTitleCased(name) && passage.box.y >= (withWhen[0]?.box.y ?? Infinity),
+          lastOfDetails:
+            !passage.placed &&
+            !cue &&
+            !isFirst &&
+            isTitleCased(name) &&
+            passage.box.y >= (withWhen[0]?.box.y ?? Infinity),
           firstName: !passage.placed && !cue && isFirst,
           largest: passage.placed && !cue && passage.box.height > 0.85 * tallest,
           lowercase: !passage.placed && !wordsOf(name).some(isCapitalized),
           eventWord: countIn(EVENT_WORDS, name) > 0,
           chatter: shareIn(CHATTER, name),
           smallPrint: shareIn(SMALL_PRINT, name) + Number(phrase.label === "other"),
-          aboutTickets: !!cue && /\b(?:tickets?|tix|rsvp|follow|info|register|available|entradas|boletos|by|dj)\b(?: \w+)? ?$/i.test(phrase.text.slice(0, span.from)),
+          aboutTickets:
+            !!cue &&
+            /\b(?:tickets?|tix|rsvp|follow|info|register|available|entradas|boletos|by|dj)\b(?: \w+)? ?$/i.test(
+              phrase.text.slice(0, span.from),
+            ),
           extraWords: Math.max(0, wordsOf(name).length - 4),
           doubtfulOcr: Math.max(0, 0.9 - (passage.score ?? 1)),
         });
@@ -118,15 +154,37 @@ const ADDRESS_SCORES = { street: 3, town: 1, townName: -0.5 };
 /** A street keeps the town that is printed under it. */
 export function chooseAddress(passages: Passage[]): Choice[] {
   const written = (passage: Passage, { from, to }: Span) =>
-    readableCase(passage.text.slice(from, to).replace(/ [|•·-] /, ", ").replace(/\.$/, "")).replace(/(?<=, |[a-z] )[A-Z][a-z](?= \d{5}|$)(?<!St|Rd|Dr|Ct|Pl|Ln|Av|Sq)|(?<=\d )[NS][ew]\b/g, (code) => code.toUpperCase());
+    readableCase(
+      passage.text
+        .slice(from, to)
+        .replace(/ [|•·-] /, ", ")
+        .replace(/\.$/, ""),
+    ).replace(
+      /(?<=, |[a-z] )[A-Z][a-z](?= \d{5}|$)(?<!St|Rd|Dr|Ct|Pl|Ln|Av|Sq)|(?<=\d )[NS][ew]\b/g,
+      (code) => code.toUpperCase(),
+    );
   return passages.flatMap((passage, index) => {
     const { origin } = passage;
     const addresses = passage.addresses.map((address) => {
-      const next = passages.slice(index + 1, index + 4).find((other) => other.addresses[0]?.hasStreet === false && linesApart(passage, other) < 1);
-      const town = address.hasStreet && next?.addresses[0] ? `, ${written(next, next.addresses[0])}` : "";
-      return { value: written(passage, address) + town, score: address.hasStreet ? ADDRESS_SCORES.street : ADDRESS_SCORES.town, origin };
+      const next = passages
+        .slice(index + 1, index + 4)
+        .find((other) => other.addresses[0]?.hasStreet === false && linesApart(passage, other) < 1);
+      const town =
+        address.hasStreet && next?.addresses[0] ? `, ${written(next, next.addresses[0])}` : "";
+      return {
+        value: written(passage, address) + town,
+        score: address.hasStreet ? ADDRESS_SCORES.street : ADDRESS_SCORES.town,
+        origin,
+      };
     });
     const towns = passage.phrases.filter(({ text }) => isTownName(text) && text !== passage.text);
-    return [...addresses, ...towns.map(({ text }) => ({ value: readableCase(text), score: ADDRESS_SCORES.townName, origin }))];
+    return [
+      ...addresses,
+      ...towns.map(({ text }) => ({
+        value: readableCase(text),
+        score: ADDRESS_SCORES.townName,
+        origin,
+      })),
+    ];
   });
 }

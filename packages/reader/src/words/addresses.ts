@@ -13,13 +13,19 @@ const STREET_TYPE = anyOf(
     mile, trail, broadway, hill, row`),
 );
 const COMPASS = String.raw`(?:[ns]\.?[ew]|[nsew]|north|south|east|west)\.?`;
-const STATE_CODES = list(`al, ak, az, ar, ca, co, ct, dc, fl, ga, hi, id, il, in, ia, ks, ky, la, me, md, ma, mi,
+const STATE_CODES =
+  list(`al, ak, az, ar, ca, co, ct, dc, fl, ga, hi, id, il, in, ia, ks, ky, la, me, md, ma, mi,
   mn, ms, mo, mt, ne, nv, nh, nj, nm, ny, nc, nd, oh, ok, or, pa, pr, ri, sc, sd, tn, tx, ut, vt, va, wa, wv, wi, wy`);
 const EVERYDAY_WORDS = list("al, co, hi, id, in, la, me, ma, mi, ms, mt, ne, oh, ok, or");
-const STATE_NAMES = list(`florida, fla, california, texas, georgia, new york, new jersey, illinois, tennessee,
+const STATE_NAMES =
+  list(`florida, fla, california, texas, georgia, new york, new jersey, illinois, tennessee,
   pennsylvania, massachusetts, colorado, nevada, ohio, michigan, oregon, louisiana, puerto rico`);
-const STATE = anyOf([...STATE_CODES.filter((code) => !EVERYDAY_WORDS.includes(code)), ...STATE_NAMES]);
-const OTHER_CITIES = list(`fort lauderdale, ft\\.? lauderdale, west palm beach, boca raton, pompano beach, hollywood,
+const STATE = anyOf([
+  ...STATE_CODES.filter((code) => !EVERYDAY_WORDS.includes(code)),
+  ...STATE_NAMES,
+]);
+const OTHER_CITIES =
+  list(`fort lauderdale, ft\\.? lauderdale, west palm beach, boca raton, pompano beach, hollywood,
   key west, orlando, tampa, jacksonville, atlanta, new york, nyc, brooklyn, chicago, los angeles,
   san francisco, las vegas, houston, austin, boston, philadelphia, nashville, new orleans, london, madrid`);
 const TOWN = anyOf([...CITY.towns.map(plain), ...OTHER_CITIES]);

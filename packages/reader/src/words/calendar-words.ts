@@ -89,5 +89,7 @@ export const HOUR_WORDS = numbered(
 
 export const MONTH = anyOf(MONTHS.keys());
 export const WEEKDAY = anyOf(WEEKDAYS.keys());
-export const FULL_WEEKDAY = anyOf([...WEEKDAYS.keys()].filter((word) => word.length > 4 && word !== "thurs"));
+export const FULL_WEEKDAY = anyOf(
+  [...WEEKDAYS.keys()].filter((word) => word.length > 4 && word !== "thurs"),
+);
 export const THROUGH = String.raw`(?:-+|~|>|→|to|thru|through|until|'?till?|al|a|hasta(?: el)?)`;

@@ -7,20 +7,28 @@ export const isCapitalized = (word: string) => /^[^\p{L}\p{N}]*[\p{Lu}\p{N}]/u.t
 
 /** Whether every word that a title would capitalize is capitalized. */
 export function isTitleCased(text: string): boolean {
-  return /\p{Lu}/u.test(text) && wordsOf(text).every((word) => isCapitalized(word) || JOINING_WORDS.has(fold(word)));
+  return (
+    /\p{Lu}/u.test(text) &&
+    wordsOf(text).every((word) => isCapitalized(word) || JOINING_WORDS.has(fold(word)))
+  );
 }
 
 function recase(word: string, opens: boolean): string {
   const bare = fold(word);
   if (/^(?:dj|mc)s$/.test(bare)) return word.toUpperCase().replace("S", "s");
-  const hasNoVowel = /^[b-df-hj-np-tv-xz]{2,4}$/.test(bare) && !/^(?:st|dr|mrs?|ms|jr|sr|vs|ft|pt)$/.test(bare);
-  if (INITIALISMS.has(bare) || hasNoVowel || /^(?:\p{L}[.&])+\p{L}\.?$/u.test(word)) return word.toUpperCase();
+  const hasNoVowel =
+    /^[b-df-hj-np-tv-xz]{2,4}$/.test(bare) && !/^(?:st|dr|mrs?|ms|jr|sr|vs|ft|pt)$/.test(bare);
+  if (INITIALISMS.has(bare) || hasNoVowel || /^(?:\p{L}[.&])+\p{L}\.?$/u.test(word))
+    return word.toUpperCase();
   if (JOINING_WORDS.has(bare) && !opens) return word.toLowerCase();
   return word.toLowerCase().replace(/(?<![\p{L}\p{N}'])\p{L}/gu, (letter) => letter.toUpperCase());
 }
 
 /** OCR reads capitals as "DOorS": a word whose case changes more often than "McCoy" or "BachazoUK". */
-const isJumbled = (word: string) => /\p{Lu}\p{Lu}\p{Ll}\p{Ll}|\p{Lu}\p{Ll}\p{Lu}\p{Lu}|\p{Lu}\p{Lu}\p{Ll}\p{Lu}|^\p{Ll}\p{Lu}\p{Lu}/u.test(word);
+const isJumbled = (word: string) =>
+  /\p{Lu}\p{Lu}\p{Ll}\p{Ll}|\p{Lu}\p{Ll}\p{Lu}\p{Lu}|\p{Lu}\p{Lu}\p{Ll}\p{Lu}|^\p{Ll}\p{Lu}\p{Lu}/u.test(
+    word,
+  );
 
 /** Title case for a name that is all capitals or all lowercase. Any other keeps its author's case. */
 export function readableCase(name: string): string {

@@ -9,7 +9,16 @@ import {
   WEEKDAYS,
   WEEKS_OF_MONTH,
 } from "./calendar-words";
-import { anyOf, claim, matchesOf, pattern, type Span, spanOf, textAfter, textBefore } from "./spans";
+import {
+  anyOf,
+  claim,
+  matchesOf,
+  pattern,
+  type Span,
+  spanOf,
+  textAfter,
+  textBefore,
+} from "./spans";
 
 /** A date as it is printed, with whatever parts it has. */
 export interface DateParts {

@@ -18,7 +18,13 @@ export function findDates(text: string, { now, zone }: { now: Date; zone: string
     const reach = line.slice(piece.index, piece.index + piece[0].length + OVERLAP);
     if (!/\d/.test(reach)) continue;
     for (const mention of scan(reach).dates) {
-      if (!mention.day || !mention.month || mention.form === "bare" || mention.from >= piece[0].length) continue;
+      if (
+        !mention.day ||
+        !mention.month ||
+        mention.form === "bare" ||
+        mention.from >= piece[0].length
+      )
+        continue;
       for (const { date } of resolveDate(mention, { today })) {
         found.add(date).add((mention.until && resolveLastDay(mention.until, date)) ?? date);
       }

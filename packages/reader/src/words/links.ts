@@ -6,10 +6,16 @@ export interface LinkMention extends Span {
   url: string | null;
 }
 
-const ENDINGS = anyOf(list("com, org, net, edu, gov, co, io, fm, ly, ee, ma, me, us, vip, live, events, link, app, uk, es, ar, mx, tv, info"));
+const ENDINGS = anyOf(
+  list(
+    "com, org, net, edu, gov, co, io, fm, ly, ee, ma, me, us, vip, live, events, link, app, uk, es, ar, mx, tv, info",
+  ),
+);
 const LINK = pattern`(?:https?://|www\.)[^\s<>"]+|(?<![\w@.-])(?:[a-z0-9-]{1,63}\.){1,4}${ENDINGS}(?![\w@-])(?:/[^\s<>"]*)?`;
-const NOT_TICKETS = /(?:^|\.)(?:instagram|tiktok|twitter|x|youtube|youtu|spotify|soundcloud|myspace|whatsapp|wa|maps\.\w+|goo)\.\w+(?:\.gl)?$/;
-const TICKET_SELLER = /eventbrite|dice\.fm|ticket|tix|shotgun|posh\.vip|ra\.co|lu\.ma|luma\.com|partiful|meetup|axs\.com|feverup|boleto|entrada|rsvp/;
+const NOT_TICKETS =
+  /(?:^|\.)(?:instagram|tiktok|twitter|x|youtube|youtu|spotify|soundcloud|myspace|whatsapp|wa|maps\.\w+|goo)\.\w+(?:\.gl)?$/;
+const TICKET_SELLER =
+  /eventbrite|dice\.fm|ticket|tix|shotgun|posh\.vip|ra\.co|lu\.ma|luma\.com|partiful|meetup|axs\.com|feverup|boleto|entrada|rsvp/;
 
 /** `text` is the line as written, since paths are case-sensitive, and `lower` its plain form. */
 export function findLinkMentions(text: string, lower: string): LinkMention[] {

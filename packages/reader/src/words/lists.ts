@@ -4,13 +4,15 @@ import { list } from "./spans";
 const set = (words: string) => new Set(list(words));
 
 /** Stay lowercase inside a title, and neither start nor end a name found in prose. */
-export const JOINING_WORDS = set(`a, an, and, at, by, for, from, in, of, on, or, the, to, with, vs, x, w, ft, feat,
+export const JOINING_WORDS =
+  set(`a, an, and, at, by, for, from, in, of, on, or, the, to, with, vs, x, w, ft, feat,
   al, con, de, del, el, en, la, las, los, para, por, un, una, y`);
 
 export const ARTICLES = set("the, el, la, los, las");
 
 /** The words of talk around an event, which its name seldom holds. */
-export const CHATTER = set(`i, im, ill, ive, id, we, weve, were, you, youre, youll, u, ur, yall, he, she, they, theyre, it, its,
+export const CHATTER =
+  set(`i, im, ill, ive, id, we, weve, were, you, youre, youll, u, ur, yall, he, she, they, theyre, it, its,
   me, us, him, them, my, our, your, their, his, her, this, that, thats, these, those, there, theres, here, heres, who, whos,
   what, whats, when, where, how, why, which, is, are, was, be, been, am, do, does, did, dont, doesnt, have, has, had, having,
   will, would, should, could, can, cant, wont, gonna, wanna, gotta, want, wants, need, let, lets, go, going, goes, come, coming,
@@ -24,7 +26,8 @@ export const CHATTER = set(`i, im, ill, ive, id, we, weve, were, you, youre, you
   llega, vuelve, regresa, toca, tocan, presenta, disfruta, disfrutar, gente, amigos, chicos, chicas, pero, si, ya, muy, no`);
 
 /** Words that name a kind of event. */
-export const EVENT_WORDS = set(`night, nights, nite, party, fest, festival, show, showcase, concert, tour, social, jam, session, sessions,
+export const EVENT_WORDS =
+  set(`night, nights, nite, party, fest, festival, show, showcase, concert, tour, social, jam, session, sessions,
   market, fair, expo, gala, ball, bash, brunch, dinner, tasting, picnic, bbq, cookout, mixer, meetup, workshop, class, seminar, talk,
   lecture, conference, summit, hackathon, tournament, battle, contest, competition, trivia, karaoke, bingo, mic, comedy, screening,
   premiere, exhibition, opening, reception, launch, release, anniversary, birthday, celebration, fundraiser, benefit, parade, walk,
@@ -32,7 +35,8 @@ export const EVENT_WORDS = set(`night, nights, nite, party, fest, festival, show
   noche, noches, fiesta, concierto, feria, taller, clase, torneo, encuentro, aniversario, gira, baile, milonga, pena, mercado, cena, charla, jornada`);
 
 /** Words that name a kind of place. */
-export const PLACE_WORDS = set(`bar, pub, club, nightclub, lounge, cafe, coffeehouse, restaurant, grill, kitchen, tavern, saloon, cantina, taproom,
+export const PLACE_WORDS =
+  set(`bar, pub, club, nightclub, lounge, cafe, coffeehouse, restaurant, grill, kitchen, tavern, saloon, cantina, taproom,
   brewery, brewing, winery, distillery, cellar, hall, theater, theatre, amphitheater, amphitheatre, auditorium, arena, stadium, bandshell,
   ballroom, room, center, centre, gallery, museum, library, studio, studios, hotel, inn, resort, park, garden, gardens, plaza, square,
   church, temple, school, college, university, campus, building, pavilion, warehouse, factory, loft, rooftop, terrace, patio, marina,
@@ -40,12 +44,14 @@ export const PLACE_WORDS = set(`bar, pub, club, nightclub, lounge, cafe, coffeeh
   teatro, sala, salon, galeria, museo, centro, parque, casa, restaurante, biblioteca, auditorio, estadio, azotea, terraza, cerveceria, iglesia`);
 
 /** What follows "at" or "en" and is not a place. */
-export const NOT_PLACES = set(`door, the door, doors, the gate, the bar, night, least, all, once, first, last, home, work, checkout, link, the link,
+export const NOT_PLACES =
+  set(`door, the door, doors, the gate, the bar, night, least, all, once, first, last, home, work, checkout, link, the link,
   the end, the same time, no cost, vivo, directo, linea, puerta, la puerta, bio, la bio, la noche, la tarde, la manana, punto, concierto,
   espanol, familia, adelante, sunset, sunrise, dusk, tba, tbd, tbc, my place, your own risk`);
 
 /** The small print of flyers and posts. A line made of these is no title. */
-export const SMALL_PRINT = set(`ticket, tickets, tix, rsvp, register, registration, admission, entry, cover, adv, advance, presale, door, doors,
+export const SMALL_PRINT =
+  set(`ticket, tickets, tix, rsvp, register, registration, admission, entry, cover, adv, advance, presale, door, doors,
   info, information, details, contact, call, text, email, visit, follow, scan, qr, link, bio, website, online, available, required, limited,
   sponsored, sponsor, sponsors, presented, presents, present, hosted, powered, produced, brought, supported, partnership, featuring, feat, ft,
   special, guest, guests, support, plus, more, tba, ages, age, id, only, welcome, provided, refreshments, parking, reservations, reserve, tables, bottle,
@@ -53,10 +59,16 @@ export const SMALL_PRINT = set(`ticket, tickets, tix, rsvp, register, registrati
   entrada, entradas, boletos, reservas, reserva, informacion, informes, invitados, invitado, presenta, presentan, organiza, fecha, hora, lugar, precio, cupos, gratis`);
 
 /** Kept in capitals when a title is put in readable case. */
-export const INITIALISMS = set(`dj, mc, nye, vip, edm, bbq, lgbt, lgbtq, usa, uk, nyc, mia, fiu, ep, lp, ii, iii, iv, b2b, 5k, 10k, diy, ai, ufc, nba, nfl, byob, y2k, pamm, ica`);
+export const INITIALISMS = set(
+  `dj, mc, nye, vip, edm, bbq, lgbt, lgbtq, usa, uk, nyc, mia, fiu, ep, lp, ii, iii, iv, b2b, 5k, 10k, diy, ai, ufc, nba, nfl, byob, y2k, pamm, ica`,
+);
 
-const SPANISH = set("de, del, el, la, las, los, en, con, y, para, por, que, este, esta, noche, hs, entrada, gratis, viernes, sabado, domingo, jueves, miercoles, martes, lunes");
-const ENGLISH = set("the, at, and, of, with, for, this, night, free, doors, to, on, friday, saturday, sunday, thursday, fri, sat");
+const SPANISH = set(
+  "de, del, el, la, las, los, en, con, y, para, por, que, este, esta, noche, hs, entrada, gratis, viernes, sabado, domingo, jueves, miercoles, martes, lunes",
+);
+const ENGLISH = set(
+  "the, at, and, of, with, for, this, night, free, doors, to, on, friday, saturday, sunday, thursday, fri, sat",
+);
 
 export function countIn(words: Set<string>, text: string): number {
   return foldedWords(text).filter((word) => words.has(word)).length;

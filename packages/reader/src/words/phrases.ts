@@ -1,7 +1,18 @@
 import { isCapitalized } from "./casing";
 import type { DateMention } from "./dates";
 import type { Scan } from "./scan";
-import { anyOf, claim, CLAIMED, list, pattern, plain, type Span, textAfter, textBefore, wordsOf } from "./spans";
+import {
+  anyOf,
+  claim,
+  CLAIMED,
+  list,
+  pattern,
+  plain,
+  type Span,
+  textAfter,
+  textBefore,
+  wordsOf,
+} from "./spans";
 
 /** A run of a line's words between its dates, times, prices and separators. */
 export interface Phrase extends Span {
@@ -31,11 +42,13 @@ const EDGE_MARKS = /^[ ,.:;*_~=>+&/)\]¡¿!?-]+|[ ,:;*_~=<+&/([-]+$/g;
 export function isPartOfName(date: DateMention, { text, times }: Scan): boolean {
   const own = text.slice(date.from, date.to);
   const hasNoCue = date.form === "bare" || (date.form === "relative" && !own.includes(" "));
-  if (!hasNoCue) return date.weekOfMonth !== undefined && /^\w+ \w+$/.test(own) && isCapitalized(own);
+  if (!hasNoCue)
+    return date.weekOfMonth !== undefined && /^\w+ \w+$/.test(own) && isCapitalized(own);
   if (date.day) return true;
   const before = /(?:[\p{L}'&]+ )+$/u.exec(textBefore(text, date))?.[0] ?? "";
   const next = /^ (\p{L}+)/u.exec(textAfter(text, date))?.[1] ?? "";
-  const continues = /\p{Lu}/u.test(next) && !/^(?:at|en|from|doors|only|we|i|is|a|night)$/i.test(next);
+  const continues =
+    /\p{Lu}/u.test(next) && !/^(?:at|en|from|doors|only|we|i|is|a|night)$/i.test(next);
   if (!isCapitalized(own)) return /^tacos? $/i.test(before);
   if (continues || date.form === "relative") return continues && date.form === "bare";
   const last = wordsOf(before).at(-1);
@@ -68,7 +81,13 @@ export function phrasesOf(scan: Scan): Phrase[] {
     const label = LABEL.exec(plain(words));
     const name = trimMarks(words.slice(label?.[0].length));
     const isPinned = PIN.test(text.slice(Math.max(0, from - 6), from));
-    const kind = label?.groups?.title ? "title" : label?.groups?.venue || isPinned ? "venue" : label ? "other" : undefined;
+    const kind = label?.groups?.title
+      ? "title"
+      : label?.groups?.venue || isPinned
+        ? "venue"
+        : label
+          ? "other"
+          : undefined;
     if (/[\p{L}\p{N}]/u.test(name)) {
       const start = Math.max(from, free.indexOf(name, from));
       phrases.push({ text: name, from: start, to: start + name.length, label: kind });
@@ -81,6 +100,7 @@ export function phrasesOf(scan: Scan): Phrase[] {
 /** A line that only says what the next one is, as in "WHERE:". */
 export function labelAlone(line: string): Phrase["label"] {
   const label = LABEL.exec(plain(line));
-  if (label?.[0].length !== line.length) return PIN.test(line) && line.length < 4 ? "venue" : undefined;
+  if (label?.[0].length !== line.length)
+    return PIN.test(line) && line.length < 4 ? "venue" : undefined;
   return label.groups?.title ? "title" : label.groups?.venue ? "venue" : undefined;
 }

@@ -27,7 +27,9 @@ const GOODS_AFTER = pattern`^ ?(?:[a-z]+ )?${GOODS}\b`;
 const GOODS_BEFORE = pattern`\b(?:win|prizes?|${GOODS})(?: for| only| are)?:? $`;
 
 function shown(words: string): string {
-  const label = words.replace(/([$€£]) /, "$1").replace(/^(\d+)(?:\$| ?(?:usd|dollars|bucks|dolares))/, "$$$1");
+  const label = words
+    .replace(/([$€£]) /, "$1")
+    .replace(/^(\d+)(?:\$| ?(?:usd|dollars|bucks|dolares))/, "$$$1");
   const isSimplyFree = /^(?:free|no cover|sin cover|gratis|gratuit|entrada|acceso)/.test(label);
   const condition = pattern`${CONDITION}$`.exec(label)?.[0] ?? "";
   return (isSimplyFree ? `Free${condition}` : label)
@@ -39,7 +41,8 @@ export function findPriceMentions(text: string): PriceMention[] {
   return [...matchesOf(text, PAID), ...matchesOf(text, FREE)]
     .map((match) => {
       const span = spanOf(match);
-      const aside = GOODS_AFTER.test(textAfter(text, span)) || GOODS_BEFORE.test(textBefore(text, span));
+      const aside =
+        GOODS_AFTER.test(textAfter(text, span)) || GOODS_BEFORE.test(textBefore(text, span));
       return { ...span, label: shown(match[0]), aside };
     })
     .sort((a, b) => a.from - b.from);

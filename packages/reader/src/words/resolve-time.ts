@@ -11,7 +11,9 @@ const MORNING_EVENT = pattern`\b${anyOf(
 
 /** Whether an hour with no am or pm is likelier to be in the morning. */
 export function soundsLikeMorning(plainText: string): boolean {
-  return MORNING_EVENT.test(plainText) && !/\b(?:night|tonight|sunset|evening|noche)\b/.test(plainText);
+  return (
+    MORNING_EVENT.test(plainText) && !/\b(?:night|tonight|sunset|evening|noche)\b/.test(plainText)
+  );
 }
 
 /** The minutes after midnight that a clock can mean. */

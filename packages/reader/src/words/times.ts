@@ -46,8 +46,10 @@ const END_BEFORE = /(?:\b(?:until|till?|ends?(?: at)?|closes?(?: at)?|hasta(?: l
 const ASIDE_BEFORE =
   /\b(?:before|b4|after|by|antes de(?: las?)?|despues de(?: las?)?|(?:free|gratis|open bar|cover|rsvp|drinks?|specials?)\b[^|•,.]{0,20}\b(?:until|till?|hasta(?: las?)?)|open bar(?: from)?|last (?:entry|call)(?: at)?|after ?-?party(?: at)?|on sale\b.{0,24})[ :]{0,2}$/;
 /** What follows a number that counts something. */
-const COUNTED = /^(?: ?[%+$]|[a-z]| (?:anos|years?|yrs|people|personas|days?|dias|min\w*|drinks|for|x)\b)/;
-const NAMED_AFTER = /^ ?(?!at |en |on |in |with |con |this |sharp|and |y |tonight|tomorrow|if |for |\w+day\b|el |este )[a-z]/;
+const COUNTED =
+  /^(?: ?[%+$]|[a-z]| (?:anos|years?|yrs|people|personas|days?|dias|min\w*|drinks|for|x)\b)/;
+const NAMED_AFTER =
+  /^ ?(?!at |en |on |in |with |con |this |sharp|and |y |tonight|tomorrow|if |for |\w+day\b|el |este )[a-z]/;
 const DATE_BEFORE = /¦[ ,|•·]{0,3}$/;
 
 function parseClock(text: string): Clock {
@@ -64,7 +66,10 @@ function parseClock(text: string): Clock {
 }
 
 /** "8pm" and "20:30" are times wherever they stand. "8" is one only where a cue says so. */
-const isMarked = (clock: string) => pattern`:\d|\dh\d|${AM}|${PM}|clock|ish|noon|mid|medi[oa]|(?:1[3-9]|2\d|0\d|[:.]\d\d) ?${HOURS}`.test(clock);
+const isMarked = (clock: string) =>
+  pattern`:\d|\dh\d|${AM}|${PM}|clock|ish|noon|mid|medi[oa]|(?:1[3-9]|2\d|0\d|[:.]\d\d) ?${HOURS}`.test(
+    clock,
+  );
 const isWord = (clock: string) => /^(?:noon|mid|medi)/.test(clock);
 
 function isTime(match: RegExpExecArray, before: string, after: string): boolean {
@@ -73,11 +78,16 @@ function isTime(match: RegExpExecArray, before: string, after: string): boolean 
   const cued = CUE_BEFORE.test(before) || ROLE_BEFORE.test(before);
   if (isWord(start) && !end && !open) {
     // Midnight Society is a band.
-    const setApart = cued || END_BEFORE.test(before) || ASIDE_BEFORE.test(before) || !/[a-z] ?$/.test(before);
+    const setApart =
+      cued || END_BEFORE.test(before) || ASIDE_BEFORE.test(before) || !/[a-z] ?$/.test(before);
     return setApart && !NAMED_AFTER.test(after);
   }
   if (isMarked(start) || (end && isMarked(end))) return true;
-  if (COUNTED.test(after) || (parseClock(start).hour > 12 && !/las |[.]/.test(before.slice(-4) + start))) return false;
+  if (
+    COUNTED.test(after) ||
+    (parseClock(start).hour > 12 && !/las |[.]/.test(before.slice(-4) + start))
+  )
+    return false;
   if (open || ASIDE_BEFORE.test(before) || ROLE_AFTER.test(after)) return true;
   if (end) return cued || DATE_BEFORE.test(before) || /\bde $/.test(before);
   const besideDate = DATE_BEFORE.test(before) && /\.|h/.test(start);
@@ -100,13 +110,16 @@ export function findTimeMentions(text: string): TimeMention[] {
       role: "plain",
     };
     const [leading, trailing] = [ROLE_BEFORE.exec(before), ROLE_AFTER.exec(after)];
-    const label = leading ?? (trailing && !NAMED_AFTER.test(after.slice(trailing[0].length)) ? trailing : null);
+    const label =
+      leading ?? (trailing && !NAMED_AFTER.test(after.slice(trailing[0].length)) ? trailing : null);
     if (ASIDE_BEFORE.test(before)) time.role = "aside";
     else if (END_BEFORE.test(before) && !end) time.role = "end";
     else if (label) {
       time.role = label.groups?.doors ? "doors" : "show";
       // "Live Music 8pm" keeps its last word.
-      const endsName = /^(?:music|band|concert|show|screening)/.test(label[0]) && /[a-z] $/.test(before.slice(0, label.index));
+      const endsName =
+        /^(?:music|band|concert|show|screening)/.test(label[0]) &&
+        /[a-z] $/.test(before.slice(0, label.index));
       if (label === trailing) time.to += label[0].length;
       else if (!endsName) time.from -= label[0].length;
     }

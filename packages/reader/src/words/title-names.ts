@@ -17,12 +17,16 @@ const INTRODUCTION = pattern`^(?:.{0,60}\b${anyOf(
     introducing, called, rsvp (?:to|for), going to, go to, (?:te|los|les) (?:invitamos|esperamos) (?:a|al|para), no te pierdas,
     acompananos (?:a|en|para), vamos al?, ven al?, just announced, reminder, fwd?, re(?=:)`),
 )})[ :.!,-]+(?:(?:our|an?|this|nuestr[ao]|una?) )?(?:(?:the|el|la) (?=[a-z]))?`;
-const AFTERWORD = /(?: (?:is|are) (?:back|here|coming|on|happening|almost)\b| returns\b| (?:vuelve|regresa|llega)\b).*/i;
-const SUPPORT = / (?:w\/ ?|(?:with|featuring|feat\.?|ft\.?|hosted by|presented by|con|junto a|plus) )/i;
+const AFTERWORD =
+  /(?: (?:is|are) (?:back|here|coming|on|happening|almost)\b| returns\b| (?:vuelve|regresa|llega)\b).*/i;
+const SUPPORT =
+  / (?:w\/ ?|(?:with|featuring|feat\.?|ft\.?|hosted by|presented by|con|junto a|plus) )/i;
 
 function trimJoining(words: string[]): string {
   const isJoining = (word = "") => JOINING_WORDS.has(fold(word)) || fold(word) === "";
-  const first = words.findIndex((word) => !isJoining(word) || (ARTICLES.has(fold(word)) && isCapitalized(word)));
+  const first = words.findIndex(
+    (word) => !isJoining(word) || (ARTICLES.has(fold(word)) && isCapitalized(word)),
+  );
   const last = words.findLastIndex((word) => !isJoining(word));
   return first < 0 ? "" : words.slice(first, last + 1).join(" ");
 }
@@ -47,7 +51,10 @@ function inProse(text: string): TitleName[] {
   const proper = runsOf(text, isProper).filter((run) => run !== opener);
   return [
     ...proper.map((run): TitleName => ({ text: run, found: "proper" })),
-    ...runsOf(text, (word) => !CHATTER.has(fold(word))).map((run): TitleName => ({ text: run, found: "between-chatter" })),
+    ...runsOf(text, (word) => !CHATTER.has(fold(word))).map((run): TitleName => ({
+      text: run,
+      found: "between-chatter",
+    })),
   ];
 }
 
@@ -74,7 +81,10 @@ export function titleNames(phrase: string): TitleName[] {
   const text = withoutArea((introduced ?? phrase).replace(AFTERWORD, ""));
   const isProse = !isTitleCased(text) && wordsOf(text).length > 1;
   const names: TitleName[] = [
-    ...[...phrase.matchAll(/"([^"]{3,80})"/g)].map(([, quoted = ""]): TitleName => ({ text: quoted, found: "quoted" })),
+    ...[...phrase.matchAll(/"([^"]{3,80})"/g)].map(([, quoted = ""]): TitleName => ({
+      text: quoted,
+      found: "quoted",
+    })),
     { text, found: introduced === null ? "whole" : "introduced" },
     { text: headlinerOf(text), found: "headliner" },
     ...(isProse ? inProse(text) : []),

@@ -11,15 +11,21 @@ export interface CuedVenue extends Span {
   cue: "at" | "in" | "handle";
 }
 
-const CUE = /(?:(?<=^|[ ,(])(?:(?:live|en vivo|only|here|down|over|held|located|hosted) )?(?:(?<at>at|en|inside)|(?<in>in|on|to|al)) (?:@(?=\w))?|(?<sign>@) ?)(?=\S)/gi;
-const ENDS_NAME = new Set(list("with, w, for, on, from, at, in, en, con, para, featuring, feat, ft, near, presents, tickets, doors, free, desde"));
+const CUE =
+  /(?:(?<=^|[ ,(])(?:(?:live|en vivo|only|here|down|over|held|located|hosted) )?(?:(?<at>at|en|inside)|(?<in>in|on|to|al)) (?:@(?=\w))?|(?<sign>@) ?)(?=\S)/gi;
+const ENDS_NAME = new Set(
+  list(
+    "with, w, for, on, from, at, in, en, con, para, featuring, feat, ft, near, presents, tickets, doors, free, desde",
+  ),
+);
 const INSIDE_NAME = new Set(list("of, the, and, de, del, la, las, los, el, y, on, for"));
 const MOST_WORDS = 8;
 
 /** How many of the words belong to the name that the first one starts. */
 function nameLength(words: string[]): number {
   const opensWithArticle = ARTICLES.has(words[0] ?? "") && words.length > 1;
-  const isProper = isCapitalized(words[opensWithArticle ? 1 : 0] ?? "") && !isShouted(words.join(" "));
+  const isProper =
+    isCapitalized(words[opensWithArticle ? 1 : 0] ?? "") && !isShouted(words.join(" "));
   let length = 0;
   for (const [index, word] of words.slice(0, MOST_WORDS).entries()) {
     const bare = fold(word);
@@ -46,7 +52,14 @@ export function cuedVenues(phrase: string): CuedVenue[] {
     const name = trimMarks(written.replace(/[!?]+$/, ""));
     if (!name || NOT_PLACES.has(fold(name)) || isAreaName(name)) return [];
     const cue = match.groups?.in ? "in" : isHandle && match.groups?.sign ? "handle" : "at";
-    return [{ from: match.index, to: start + written.length, name: name.replace(/^the (?=\p{Lu})/u, "The "), cue }];
+    return [
+      {
+        from: match.index,
+        to: start + written.length,
+        name: name.replace(/^the (?=\p{Lu})/u, "The "),
+        cue,
+      },
+    ];
   });
 }
 
