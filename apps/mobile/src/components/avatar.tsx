@@ -1,0 +1,40 @@
+import { View } from "react-native";
+import { tv } from "tailwind-variants";
+import { Text } from "./text";
+
+const avatar = tv({
+  slots: { disc: "items-center justify-center rounded-full bg-default", letters: "font-semibold" },
+  variants: {
+    size: {
+      small: { disc: "size-8", letters: "text-[11px]" },
+      medium: { disc: "size-10", letters: "text-[14px]" },
+      large: { disc: "size-16", letters: "text-[22px] leading-7" },
+    },
+  },
+});
+
+function initialsOf(name: string): string {
+  const words = name.split(/[\s._-]+/).filter(Boolean);
+  const ends = words.length > 1 ? [words[0], words.at(-1)] : words;
+  return ends
+    .map((word = "") => [...word][0])
+    .join("")
+    .toUpperCase();
+}
+
+interface AvatarProps {
+  name: string;
+  size?: "small" | "medium" | "large";
+  className?: string;
+}
+
+export function Avatar({ name, size = "medium", className }: AvatarProps) {
+  const { disc, letters } = avatar({ size });
+  return (
+    <View accessible role="img" aria-label={name} className={disc({ className })}>
+      <Text allowFontScaling={false} className={letters()}>
+        {initialsOf(name)}
+      </Text>
+    </View>
+  );
+}

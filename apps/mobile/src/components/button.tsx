@@ -1,0 +1,103 @@
+import { Button as HeroButton } from "heroui-native/button";
+import { ActivityIndicator, View } from "react-native";
+import { twMerge } from "tailwind-merge";
+import { Icon, type IconName } from "./icon";
+import { Text } from "./text";
+import { Touch } from "./touch";
+
+const LOOKS = {
+  accent: { variant: "primary", ink: "text-accent-foreground", spin: "accent-accent-foreground" },
+  secondary: { variant: "secondary", ink: "text-foreground", spin: "accent-foreground" },
+  ghost: { variant: "ghost", ink: "text-foreground", spin: "accent-foreground" },
+  danger: { variant: "danger-soft", ink: "text-danger", spin: "accent-danger" },
+} as const;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  look?: keyof typeof LOOKS;
+  icon?: IconName;
+  /** Shows a spinner and ignores presses. */
+  busy?: boolean;
+  disabled?: boolean;
+  accessibilityLabel?: string;
+  className?: string;
+}
+
+export function Button({ label, look = "secondary", icon, busy, disabled, ...props }: ButtonProps) {
+  const { variant, ink, spin } = LOOKS[look];
+  return (
+    <HeroButton
+      variant={variant}
+      feedbackVariant="scale"
+      isDisabled={disabled || busy}
+      aria-label={props.accessibilityLabel ?? label}
+      onPress={() => props.onPress()}
+      className={twMerge("h-auto min-h-11 py-2 active:opacity-80", props.className)}
+    >
+      {busy ? (
+        <ActivityIndicator size="small" colorClassName={spin} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} size={18} className={ink} />
+      )}
+      <Text kind="strong" className={twMerge("shrink text-center", ink)}>
+        {label}
+      </Text>
+    </HeroButton>
+  );
+}
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  /** Shown on the corner when above zero. */
+  count?: number;
+  disabled?: boolean;
+}
+
+export function IconButton({ icon, label, count = 0, onPress, disabled }: IconButtonProps) {
+  return (
+    <Touch
+      aria-label={count ? `${label}, ${count} new` : label}
+      onPress={() => onPress()}
+      disabled={disabled}
+      className="size-11 items-center justify-center"
+    >
+      <Icon name={icon} size={23} />
+      {count > 0 && (
+        <View className="absolute right-0.5 top-1 min-w-4 items-center rounded-full bg-accent px-1">
+          <Text kind="note" tone="inverse" className="font-semibold text-[11px]">
+            {count > 99 ? "99+" : count}
+          </Text>
+        </View>
+      )}
+    </Touch>
+  );
+}
+
+interface DetailActionProps extends Omit<IconButtonProps, "count"> {
+  active?: boolean;
+  busy?: boolean;
+}
+
+/** One of the frameless actions in a detail screen's row: an icon over a word. */
+export function DetailAction({ icon, label, active, busy, disabled, onPress }: DetailActionProps) {
+  return (
+    <Touch
+      aria-label={label}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      className="min-h-14 flex-1 items-center justify-center gap-1"
+    >
+      {busy ? (
+        <ActivityIndicator size={22} colorClassName="accent-foreground" aria-hidden />
+      ) : (
+        <Icon name={icon} size={22} />
+      )}
+      <Text kind="note" className={active ? "text-center font-semibold" : "text-center"}>
+        {label}
+      </Text>
+    </Touch>
+  );
+}

@@ -1,0 +1,44 @@
+import { Image } from "expo-image";
+import { useState } from "react";
+import { View } from "react-native";
+import { twMerge } from "tailwind-merge";
+import { imageSource } from "@/api";
+import { DrawnPoster } from "./drawn-poster";
+
+interface PosterProps {
+  /** A path on our server, or any other address. */
+  url: string | null | undefined;
+  /** Chooses the artwork that stands in for a missing or broken image. */
+  seed: string;
+  /** Sends the session's token with the request, as a pending event's poster needs. */
+  isPrivate?: boolean;
+  /** Shows all of the image, over a blur of itself, in place of cropping it. */
+  whole?: boolean;
+  /** Its size and corners. */
+  className: string;
+}
+
+const FILL = { position: "absolute", width: "100%", height: "100%" } as const;
+
+export function Poster({ url, seed, isPrivate, whole, className }: PosterProps) {
+  const [broken, setBroken] = useState<string>();
+  const source = url && url !== broken ? imageSource(url, { isPrivate }) : null;
+  return (
+    <View aria-hidden className={twMerge("overflow-hidden rounded-2xl bg-default", className)}>
+      {source && whole && <Image source={source} alt="" blurRadius={40} style={FILL} />}
+      {source ? (
+        <Image
+          source={source}
+          alt=""
+          recyclingKey={url}
+          contentFit={whole ? "contain" : "cover"}
+          transition={120}
+          onError={() => setBroken(url ?? undefined)}
+          style={FILL}
+        />
+      ) : (
+        <DrawnPoster seed={seed} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export function PointsSection() {
+  return null;
+}

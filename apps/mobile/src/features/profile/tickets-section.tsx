@@ -1,0 +1,3 @@
+export function TicketsSection() {
+  return null;
+}

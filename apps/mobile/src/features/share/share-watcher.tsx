@@ -1,0 +1,3 @@
+export function ShareWatcher() {
+  return null;
+}

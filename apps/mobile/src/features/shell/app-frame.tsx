@@ -1,0 +1,77 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { useFonts } from "expo-font";
+import { SplashScreen } from "expo-router";
+import { HeroUINativeProvider, type HeroUINativeConfig } from "heroui-native/provider";
+import { useEffect, useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { appearance } from "@/store/appearance";
+import { onResume, watchConnection } from "@/store/connection";
+import { session } from "@/store/session";
+import { QuestionDialog } from "./question-dialog";
+import { ToastOutlet } from "./toast-outlet";
+import { WhySheet } from "./why-sheet";
+
+const FONTS = {
+  ...Ionicons.font,
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Inter_700Bold,
+};
+
+const HERO_UI: HeroUINativeConfig = {
+  devInfo: { stylingPrinciples: false },
+  toast: { maxVisibleToasts: 1 },
+};
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Keeps the splash screen up until the first screen can be drawn as it should look. */
+function useStartUp(): boolean {
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const [restored, setRestored] = useState(false);
+  const started = restored && (fontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    void Promise.allSettled([appearance.restore(), session.restore()]).then(() => {
+      setRestored(true);
+      return session.refreshProfile();
+    });
+  }, []);
+  useEffect(() => watchConnection(), []);
+  useEffect(() => onResume(session.refreshProfile), []);
+  useEffect(() => {
+    if (started) void SplashScreen.hideAsync();
+  }, [started]);
+  return started;
+}
+
+/** The providers, and the overlays that any screen may open. */
+export function AppFrame({ children }: { children: ReactNode }) {
+  if (!useStartUp()) return null;
+  return (
+    <View className="flex-1 items-center bg-background">
+      <View className="w-full flex-1 overflow-hidden web:max-w-140">
+        <GestureHandlerRootView>
+          <KeyboardProvider>
+            <HeroUINativeProvider config={HERO_UI}>
+              <BottomSheetModalProvider>
+                <ToastOutlet />
+                {children}
+                <WhySheet />
+              </BottomSheetModalProvider>
+              <QuestionDialog />
+            </HeroUINativeProvider>
+          </KeyboardProvider>
+        </GestureHandlerRootView>
+      </View>
+    </View>
+  );
+}

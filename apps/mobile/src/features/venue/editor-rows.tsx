@@ -1,0 +1,5 @@
+import type { VenueDetail } from "@city-events/core";
+
+export function EditorRows(_props: { venue: VenueDetail; onChanged: () => void }) {
+  return null;
+}

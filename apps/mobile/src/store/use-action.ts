@@ -1,0 +1,20 @@
+import { useRef, useState } from "react";
+import { toasts } from "./toasts";
+
+/** A write behind a button: one at a time, `busy` meanwhile, and a failure is always shown. */
+export function useAction<Args extends unknown[]>(
+  act: (...args: Args) => Promise<unknown>,
+  onFailure: (error: unknown) => void = toasts.fail,
+) {
+  const [busy, setBusy] = useState(false);
+  const running = useRef(false);
+  const run = async (...args: Args) => {
+    if (running.current) return;
+    running.current = true;
+    setBusy(true);
+    await act(...args).catch(onFailure);
+    running.current = false;
+    setBusy(false);
+  };
+  return { run, busy };
+}
