@@ -37,7 +37,7 @@ export type TimeBucket = (typeof TIME_BUCKETS)[number];
 export const DAY_STARTS_AT_HOUR = 4;
 const DAY_STARTS = "04:00";
 const NIGHT_STARTS = "17:00";
-const LENGTH_WITH_NO_END = 4 * HOUR;
+export const LENGTH_WITH_NO_END = 4 * HOUR;
 
 export const cityClock = (instant: Instant) => wallClock(instant, CITY.zone);
 export const cityInstant = (date: string, time: string) => instantAt(date, time, CITY.zone);

@@ -114,7 +114,7 @@ export const catalogEndpoints = {
     query: z.object({
       venue_id: Id.optional(),
       limit: z.coerce.number<number>().int().min(1).max(500).default(100),
-      cursor: z.string().max(100).optional(),
+      cursor: z.string().max(200).optional(),
     }),
     response: z.object({ items: z.array(EventCard), next_cursor: z.string().nullable() }),
   }),

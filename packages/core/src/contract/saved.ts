@@ -42,7 +42,7 @@ export const savedEndpoints = {
     query: z.object({
       collection_id: Id.optional(),
       limit: z.coerce.number<number>().int().min(1).max(MOST_FAVORITES).default(MOST_FAVORITES),
-      cursor: z.string().max(100).optional(),
+      cursor: z.string().max(200).optional(),
     }),
     response: z.object({ items: z.array(Favorite), next_cursor: z.string().nullable() }),
   }),

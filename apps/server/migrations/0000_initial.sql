@@ -1,0 +1,238 @@
+CREATE TABLE "catalog_removals" (
+	"revision" bigint PRIMARY KEY NOT NULL,
+	"id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tags" text[] DEFAULT '{}' NOT NULL,
+	"poster_url" text,
+	"is_sample" boolean DEFAULT false NOT NULL,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"rejection" text,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"title" text NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone,
+	"category" text NOT NULL,
+	"price_text" text,
+	"ticket_url" text,
+	"ticket_link_status" text DEFAULT 'none' NOT NULL,
+	"is_hosted" boolean DEFAULT false NOT NULL,
+	"ticket_price_cents" integer,
+	"capacity" integer,
+	"sold" integer DEFAULT 0 NOT NULL,
+	"source" text NOT NULL,
+	"status" text NOT NULL,
+	"dedupe_key" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "images" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid,
+	"is_public" boolean DEFAULT false NOT NULL,
+	"media_type" text NOT NULL,
+	"bytes" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "neighborhoods" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"city" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "venues" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tags" text[] DEFAULT '{}' NOT NULL,
+	"poster_url" text,
+	"is_sample" boolean DEFAULT false NOT NULL,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"rejection" text,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"name" text NOT NULL,
+	"aliases" text[] DEFAULT '{}' NOT NULL,
+	"neighborhood_id" uuid,
+	"address" text,
+	"lat" double precision,
+	"lng" double precision,
+	"place_ref" text,
+	"hours_json" jsonb,
+	"is_partner" boolean DEFAULT false NOT NULL,
+	"status" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "attendance" (
+	"user_id" uuid NOT NULL,
+	"event_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	CONSTRAINT "attendance_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "friendships" (
+	"a_id" uuid NOT NULL,
+	"b_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	CONSTRAINT "friendships_a_id_b_id_pk" PRIMARY KEY("a_id","b_id")
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"from_id" uuid NOT NULL,
+	"to_id" uuid NOT NULL,
+	"event_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"seen" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "invites_event_id_from_id_to_id_unique" UNIQUE("event_id","from_id","to_id")
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_hash" text NOT NULL,
+	"platform" text NOT NULL,
+	"registered_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text,
+	"apple_subject" text,
+	"handle" text NOT NULL,
+	"display_name" text NOT NULL,
+	"role" text DEFAULT 'user' NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"tier" integer DEFAULT 1 NOT NULL,
+	"quiz_done" boolean DEFAULT false NOT NULL,
+	"quiz_seen" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "profiles_email_unique" UNIQUE("email"),
+	CONSTRAINT "profiles_apple_subject_unique" UNIQUE("apple_subject"),
+	CONSTRAINT "profiles_handle_unique" UNIQUE("handle")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_requests" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"email" text NOT NULL,
+	"wrong_codes" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "taste_answers" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"value" text NOT NULL,
+	CONSTRAINT "taste_answers_user_id_key_value_pk" PRIMARY KEY("user_id","key","value")
+);
+--> statement-breakpoint
+CREATE TABLE "used_nonces" (
+	"nonce_hash" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "point_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"amount" integer NOT NULL,
+	"ref_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "applied_writes" (
+	"user_id" uuid NOT NULL,
+	"write_id" uuid NOT NULL,
+	"answer" jsonb NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "applied_writes_user_id_write_id_pk" PRIMARY KEY("user_id","write_id")
+);
+--> statement-breakpoint
+CREATE TABLE "collection_items" (
+	"collection_id" uuid NOT NULL,
+	"favorite_id" uuid NOT NULL,
+	CONSTRAINT "collection_items_favorite_id_collection_id_pk" PRIMARY KEY("favorite_id","collection_id")
+);
+--> statement-breakpoint
+CREATE TABLE "collections" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"position" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "favorites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"serial" bigserial NOT NULL,
+	CONSTRAINT "favorites_target_id_user_id_unique" UNIQUE("target_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "facts" (
+	"key" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_counts" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_created_by_profiles_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "images" ADD CONSTRAINT "images_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "venues" ADD CONSTRAINT "venues_created_by_profiles_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "venues" ADD CONSTRAINT "venues_neighborhood_id_neighborhoods_id_fk" FOREIGN KEY ("neighborhood_id") REFERENCES "public"."neighborhoods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance" ADD CONSTRAINT "attendance_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance" ADD CONSTRAINT "attendance_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_a_id_profiles_id_fk" FOREIGN KEY ("a_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_b_id_profiles_id_fk" FOREIGN KEY ("b_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_from_id_profiles_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_to_id_profiles_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_session_hash_sessions_token_hash_fk" FOREIGN KEY ("session_hash") REFERENCES "public"."sessions"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "taste_answers" ADD CONSTRAINT "taste_answers_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "point_entries" ADD CONSTRAINT "point_entries_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applied_writes" ADD CONSTRAINT "applied_writes_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "collection_items" ADD CONSTRAINT "collection_items_collection_id_collections_id_fk" FOREIGN KEY ("collection_id") REFERENCES "public"."collections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "collection_items" ADD CONSTRAINT "collection_items_favorite_id_favorites_id_fk" FOREIGN KEY ("favorite_id") REFERENCES "public"."favorites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "collections" ADD CONSTRAINT "collections_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favorites" ADD CONSTRAINT "favorites_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "events_revision_index" ON "events" USING btree ("revision");--> statement-breakpoint
+CREATE INDEX "events_venue_id_starts_at_index" ON "events" USING btree ("venue_id","starts_at");--> statement-breakpoint
+CREATE INDEX "events_starts_at_index" ON "events" USING btree ("starts_at");--> statement-breakpoint
+CREATE INDEX "events_created_by_index" ON "events" USING btree ("created_by") WHERE "events"."created_by" is not null;--> statement-breakpoint
+CREATE INDEX "events_pending_index" ON "events" USING btree ("created_at") WHERE "events"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "events_unchecked_link_index" ON "events" USING btree ("starts_at") WHERE "events"."ticket_url" is not null and "events"."ticket_link_status" = 'none';--> statement-breakpoint
+CREATE INDEX "images_owner_id_index" ON "images" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "venues_revision_index" ON "venues" USING btree ("revision");--> statement-breakpoint
+CREATE INDEX "venues_created_by_index" ON "venues" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "attendance_user_id_index" ON "attendance" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "friendships_b_id_index" ON "friendships" USING btree ("b_id");--> statement-breakpoint
+CREATE INDEX "invites_to_id_created_at_index" ON "invites" USING btree ("to_id","created_at");--> statement-breakpoint
+CREATE INDEX "invites_from_id_index" ON "invites" USING btree ("from_id");--> statement-breakpoint
+CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "devices_session_hash_index" ON "devices" USING btree ("session_hash");--> statement-breakpoint
+CREATE INDEX "profiles_handle_index" ON "profiles" USING btree ("handle" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_in_requests_email_index" ON "sign_in_requests" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "point_entries_user_id_at_index" ON "point_entries" USING btree ("user_id","at");--> statement-breakpoint
+CREATE UNIQUE INDEX "point_entries_reason_ref_id_index" ON "point_entries" USING btree ("reason","ref_id") WHERE "point_entries"."amount" > 0;--> statement-breakpoint
+CREATE INDEX "collection_items_collection_id_index" ON "collection_items" USING btree ("collection_id");--> statement-breakpoint
+CREATE INDEX "collections_user_id_index" ON "collections" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "favorites_user_id_serial_index" ON "favorites" USING btree ("user_id","serial");

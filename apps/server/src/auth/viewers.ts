@@ -1,0 +1,65 @@
+import { DAY, MINUTE, tasteProfile, type TasteProfile } from "@city-events/core";
+import { sql } from "drizzle-orm";
+import { LRUCache } from "lru-cache";
+import type { Platform } from "../platform/platform";
+import { sha256 } from "../platform/secrets";
+import { findSession, touchSession } from "./queries";
+
+/** Who is calling, and all that most routes need to know of them. */
+export interface Viewer {
+  id: string;
+  isEditor: boolean;
+  tastes: TasteProfile;
+  sessionHash: string;
+}
+
+export interface Viewers {
+  find(token: string): Promise<Viewer | null>;
+  /** Call after a change to a user's sessions or tastes has committed. It reaches every replica. */
+  forget(userId: string): Promise<void>;
+}
+
+export const SESSION_LASTS_UNUSED = 90 * DAY;
+const CHANNEL = "viewer_changed";
+
+/** Sessions are remembered briefly, so that a search needs no query to know its caller. */
+export async function openViewers({ db, database, now }: Platform): Promise<Viewers> {
+  const known = new LRUCache<string, Viewer>({ max: 20_000, ttl: MINUTE });
+  let changes = 0;
+
+  function drop(userId: string | null) {
+    changes++;
+    for (const [hash, viewer] of [...known.entries()])
+      if (userId === null || viewer.id === userId) known.delete(hash);
+  }
+  await database.listen(CHANNEL, drop);
+
+  async function load(sessionHash: string): Promise<Viewer | null> {
+    const changesBefore = changes;
+    const session = await findSession(db, sessionHash);
+    if (!session) return null;
+    const unusedFor = now().getTime() - session.last_used_at.getTime();
+    if (unusedFor > SESSION_LASTS_UNUSED) return null;
+    if (unusedFor > DAY) await touchSession(db, sessionHash, now());
+    const viewer = {
+      id: session.id,
+      isEditor: session.role === "editor",
+      tastes: tasteProfile(session.tastes),
+      sessionHash,
+    };
+    // What was read while something changed may already be out of date.
+    if (changes === changesBefore) known.set(sessionHash, viewer);
+    return viewer;
+  }
+
+  return {
+    async find(token) {
+      const hash = sha256(token);
+      return known.get(hash) ?? load(hash);
+    },
+    async forget(userId) {
+      drop(userId);
+      await db.execute(sql`select pg_notify(${CHANNEL}, ${userId})`);
+    },
+  };
+}

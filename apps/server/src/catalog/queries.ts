@@ -1,0 +1,115 @@
+import { LENGTH_WITH_NO_END } from "@city-events/core";
+import { and, asc, eq, gt, isNull, ne, or, sql } from "drizzle-orm";
+import { ADVISORY_LOCKS, only, type Db } from "../platform/database/db";
+import { events, venues } from "../platform/database/schema/catalog";
+import { eventCardColumns } from "./cards";
+
+export interface Onlooker {
+  id: string;
+  isEditor: boolean;
+}
+
+/**
+ * A transaction that may change events or venues. Such transactions take turns, so revisions
+ * commit in order and no search index misses one. Taking the turn first avoids deadlocks.
+ */
+export function catalogWrite<T>(db: Db, work: (tx: Db) => Promise<T>): Promise<T> {
+  return db.transaction(async (tx) => {
+    await tx.execute(sql`select pg_advisory_xact_lock(${ADVISORY_LOCKS.catalog})`);
+    return work(tx);
+  });
+}
+
+type Items = typeof events | typeof venues;
+
+export const isPublic = (table: Items) => and(ne(table.status, "pending"), isNull(table.rejection));
+
+/** What is pending or was rejected is seen only by its creator and by editors. */
+export const visibleTo = (table: Items, who: Onlooker) =>
+  who.isEditor ? undefined : or(isPublic(table), eq(table.created_by, who.id));
+
+export const notEnded = (now: Date) =>
+  or(
+    gt(events.ends_at, now),
+    and(isNull(events.ends_at), gt(events.starts_at, new Date(now.getTime() - LENGTH_WITH_NO_END))),
+  );
+
+export async function findEvent(db: Db, id: string, who: Onlooker) {
+  const [found] = await db
+    .select({ event: events, venue: venues })
+    .from(events)
+    .innerJoin(venues, eq(venues.id, events.venue_id))
+    .where(and(eq(events.id, id), visibleTo(events, who)));
+  return found;
+}
+
+export async function findVenue(db: Db, id: string, who: Onlooker) {
+  const [venue] = await db
+    .select()
+    .from(venues)
+    .where(and(eq(venues.id, id), visibleTo(venues, who)));
+  return venue;
+}
+
+export function listUpcoming(
+  db: Db,
+  page: {
+    viewerId: string;
+    now: Date;
+    venueId?: string;
+    after?: { starts_at: string; id: string };
+    limit: number;
+  },
+) {
+  const { venueId, after } = page;
+  return db
+    .select(eventCardColumns)
+    .from(events)
+    .innerJoin(venues, eq(venues.id, events.venue_id))
+    .where(
+      and(
+        or(
+          eq(events.status, "live"),
+          and(eq(events.status, "pending"), eq(events.created_by, page.viewerId)),
+        ),
+        ne(venues.status, "removed"),
+        notEnded(page.now),
+        venueId ? eq(events.venue_id, venueId) : undefined,
+        after && sql`(${events.starts_at}, ${events.id}) > (${after.starts_at}, ${after.id})`,
+      ),
+    )
+    .orderBy(asc(events.starts_at), asc(events.id))
+    .limit(page.limit);
+}
+
+/** Nothing, when the id is taken. */
+export async function insertEvent(tx: Db, values: typeof events.$inferInsert) {
+  const [event] = await tx.insert(events).values(values).onConflictDoNothing().returning();
+  return event;
+}
+
+export async function updateEvent(
+  tx: Db,
+  id: string,
+  changes: Partial<typeof events.$inferInsert>,
+) {
+  return only(await tx.update(events).set(changes).where(eq(events.id, id)).returning());
+}
+
+export async function insertVenue(tx: Db, values: typeof venues.$inferInsert) {
+  return only(await tx.insert(venues).values(values).returning());
+}
+
+export async function updateVenue(
+  tx: Db,
+  id: string,
+  changes: Partial<typeof venues.$inferInsert>,
+) {
+  return only(await tx.update(venues).set(changes).where(eq(venues.id, id)).returning());
+}
+
+/** Holds off ticket sales until the transaction ends. */
+export async function lockEvent(tx: Db, id: string) {
+  const [event] = await tx.select().from(events).where(eq(events.id, id)).for("no key update");
+  return event;
+}

@@ -1,0 +1,18 @@
+import { Command } from "commander";
+import { importCommand } from "./commands/import";
+import { readCommand } from "./commands/read";
+import { serveCommand } from "./commands/serve";
+import { workCommand } from "./commands/work";
+import { OperatorError } from "./platform/errors";
+
+const program = new Command("city-events").description("The City Events server and its tools");
+for (const command of [serveCommand, importCommand, readCommand, workCommand])
+  program.addCommand(command);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof OperatorError)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}

@@ -1,0 +1,112 @@
+import type { Endpoint, RefusalBody } from "@city-events/core";
+import type { HttpBindings } from "@hono/node-server";
+import { Hono, type Context as HonoContext } from "hono";
+import { bodyLimit } from "hono/body-limit";
+import type { Viewer } from "../auth/viewers";
+import type { Context } from "../context";
+import { notEditor, notFound, Refusal } from "../platform/errors";
+import { clientAddress } from "./client-address";
+import { readInput } from "./input";
+import { openApiDocument } from "./openapi";
+import type { Route } from "./route";
+
+type Env = { Bindings: HttpBindings };
+
+const DEFAULT_MAX_BYTES = 256 * 1024;
+
+async function admit(
+  ctx: Context,
+  { access }: Endpoint,
+  authorization = "",
+): Promise<Viewer | null> {
+  if (access === "public") return null;
+  const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
+  const viewer = token ? await ctx.viewers.find(token) : null;
+  if (!viewer && access !== "optional")
+    throw new Refusal(401, "signed_out", "Sign in to continue.");
+  if (access === "editor" && !viewer?.isEditor) throw notEditor();
+  return viewer;
+}
+
+function sizeGuard({ maxBytes: maxSize = DEFAULT_MAX_BYTES }: Endpoint) {
+  const size =
+    maxSize < 2 ** 20 ? `${maxSize / 2 ** 10} KB` : `${Math.floor(maxSize / 2 ** 20)} MB`;
+  return bodyLimit({
+    maxSize,
+    onError() {
+      throw new Refusal(413, "too_large", `That is too large. The limit is ${size}.`);
+    },
+  });
+}
+
+/** The app sets its clock by `Date`, so that it agrees with the server on what tonight is. */
+function json(
+  ctx: Context,
+  value: unknown,
+  status: number,
+  headers?: Record<string, string>,
+): Response {
+  return new Response(JSON.stringify(value), {
+    status,
+    headers: {
+      "Content-Type": "application/json",
+      "Cache-Control": "no-store",
+      Date: ctx.now().toUTCString(),
+      ...headers,
+    },
+  });
+}
+
+function handler(ctx: Context, { endpoint, handle }: Route) {
+  const guardSize = endpoint.body || endpoint.form ? sizeGuard(endpoint) : undefined;
+  return async (c: HonoContext<Env>) => {
+    const started = performance.now();
+    const { headers, socket } = c.env.incoming;
+    const viewer = await admit(ctx, endpoint, headers.authorization);
+    await guardSize?.(c, async () => {});
+    const answer = await handle({
+      ...(await readInput(endpoint, c.req)),
+      ctx,
+      viewer,
+      address: () =>
+        clientAddress(
+          socket.remoteAddress ?? "",
+          c.req.header("X-Forwarded-For"),
+          ctx.config.trustedProxies,
+        ),
+      hangUp: () => c.req.raw.signal,
+    } as never);
+    // Only the route's pattern is logged: an address or body can hold a token, a card or a location.
+    ctx.log.debug(
+      { method: endpoint.method, route: endpoint.path, ms: performance.now() - started },
+      "answered",
+    );
+    return answer instanceof Response ? answer : json(ctx, answer, endpoint.status ?? 200);
+  };
+}
+
+function refuse(ctx: Context, { status, code, message, extra }: Refusal): Response {
+  const body: RefusalBody = { error: { code, message, field: extra.field } };
+  const wait = extra.retryAfterSeconds;
+  return json(ctx, body, status, wait === undefined ? {} : { "Retry-After": String(wait) });
+}
+
+export function api(ctx: Context, routes: Route[]): Hono<Env> {
+  const app = new Hono<Env>();
+  for (const route of routes) {
+    app.on(
+      route.endpoint.method,
+      route.endpoint.path.replace(/\{(\w+)\}/g, ":$1"),
+      handler(ctx, route),
+    );
+  }
+  let document: object | undefined;
+  app.get("/openapi.json", (c) => c.json((document ??= openApiDocument())));
+  app.all("*", () => refuse(ctx, notFound("route")));
+  return app.onError((err, c) => {
+    if (err instanceof Refusal) return refuse(ctx, err);
+    ctx.log.error({ err, method: c.req.method, route: c.req.routePath }, "request failed");
+    const error = { code: "server_error", message: "Something went wrong on our side. Try again." };
+    return json(ctx, { error }, 500);
+  });
+}

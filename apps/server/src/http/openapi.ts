@@ -1,0 +1,44 @@
+import { endpoints, RefusalBody, type Endpoint } from "@city-events/core";
+import { OpenAPIHono } from "@hono/zod-openapi";
+import type { z } from "zod";
+
+const as = (type: string, schema: z.ZodType) => ({ content: { [type]: { schema } } });
+
+export function openApiDocument(): object {
+  const api = new OpenAPIHono();
+  api.openAPIRegistry.registerComponent("securitySchemes", "session", {
+    type: "http",
+    scheme: "bearer",
+  });
+  for (const [subject, group] of Object.entries(endpoints)) {
+    for (const [name, endpoint] of Object.entries<Endpoint>(group)) {
+      const { method, path, summary, access, params, query, body, form, response } = endpoint;
+      const sent = body ? as("application/json", body) : form && as("multipart/form-data", form);
+      const session = { session: [] };
+      api.openAPIRegistry.registerPath({
+        method,
+        path,
+        summary,
+        description: access === "editor" ? "Editors only." : undefined,
+        operationId: `${subject}.${name}`,
+        tags: [subject],
+        security: { public: [], optional: [{}, session], user: [session], editor: [session] }[
+          access
+        ],
+        request: { params, query, body: sent && { required: true, ...sent } },
+        responses: {
+          [endpoint.status ?? 200]: {
+            description: summary,
+            ...(response && as("application/json", response)),
+          },
+          "4XX": { description: "A refusal", ...as("application/json", RefusalBody) },
+        },
+      });
+    }
+  }
+  return api.getOpenAPI31Document({
+    openapi: "3.1.0",
+    info: { title: "City Events API", version: "1" },
+    servers: [{ url: "/api" }],
+  });
+}

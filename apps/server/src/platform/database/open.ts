@@ -1,0 +1,43 @@
+import { CITY, NEIGHBORHOODS } from "@city-events/core";
+import { eq, sql } from "drizzle-orm";
+import type { Config } from "../config";
+import { OperatorError } from "../errors";
+import type { Log } from "../log";
+import type { Database, Db } from "./db";
+import { neighborhoods } from "./schema/catalog";
+import { facts } from "./schema/system";
+
+/** The first opening decides for good whether a database is a trial. */
+async function checkPurpose(db: Db, config: Config): Promise<void> {
+  await db
+    .insert(facts)
+    .values({ key: "purpose", value: config.trial ? "trial" : "real" })
+    .onConflictDoNothing();
+  const [purpose] = await db.select().from(facts).where(eq(facts.key, "purpose"));
+  if (config.trial && purpose?.value !== "trial") {
+    throw new OperatorError(
+      "--demo, --now and --test-payments work only on a database that was made with one of them. This one holds real data: choose another with --data, or use --memory.",
+    );
+  }
+}
+
+async function syncNeighborhoods(db: Db): Promise<void> {
+  await db
+    .insert(neighborhoods)
+    .values(NEIGHBORHOODS.map(({ id, name }) => ({ id, name, city: CITY.name })))
+    .onConflictDoUpdate({ target: neighborhoods.id, set: { name: sql`excluded.name` } });
+}
+
+export async function openDatabase(config: Config, log: Log): Promise<Database> {
+  const database = config.databaseUrl
+    ? await (await import("./server")).openServer(config.databaseUrl, log)
+    : await (await import("./embedded")).openEmbedded(config.memory ? null : config.dataDir);
+  try {
+    await checkPurpose(database.db, config);
+    await syncNeighborhoods(database.db);
+    return database;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}

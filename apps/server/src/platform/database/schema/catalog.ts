@@ -1,0 +1,125 @@
+import {
+  EVENT_STATUSES,
+  TICKET_LINK_STATUSES,
+  VENUE_STATUSES,
+  type Hours,
+} from "@city-events/core";
+import { sql } from "drizzle-orm";
+import {
+  bigint,
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { bytes, id, instant } from "./columns";
+import { creditedTo } from "./people";
+
+const words = () =>
+  text()
+    .array()
+    .notNull()
+    .default(sql`'{}'`);
+
+const onEveryItem = () => ({
+  id: id(),
+  tags: words(),
+  poster_url: text(),
+  is_sample: boolean().notNull().default(false),
+  created_by: creditedTo(),
+  created_at: instant().notNull(),
+  /** Why an editor turned it down. Such a row was never public, and stays private. */
+  rejection: text(),
+  /** Set by a trigger on every change, so that search indexes can follow. */
+  revision: bigint({ mode: "number" }).notNull().default(0),
+});
+
+export const neighborhoods = pgTable("neighborhoods", {
+  id: id(),
+  name: text().notNull(),
+  city: text().notNull(),
+});
+
+export const venues = pgTable(
+  "venues",
+  {
+    ...onEveryItem(),
+    name: text().notNull(),
+    aliases: words(),
+    neighborhood_id: uuid().references(() => neighborhoods.id),
+    address: text(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    place_ref: text(),
+    hours_json: jsonb().$type<Hours>(),
+    is_partner: boolean().notNull().default(false),
+    status: text({ enum: VENUE_STATUSES }).notNull(),
+  },
+  (table) => [index().on(table.revision), index().on(table.created_by)],
+);
+
+export const events = pgTable(
+  "events",
+  {
+    ...onEveryItem(),
+    title: text().notNull(),
+    venue_id: uuid()
+      .notNull()
+      .references(() => venues.id),
+    starts_at: instant().notNull(),
+    ends_at: instant(),
+    category: text().notNull(),
+    price_text: text(),
+    /** With the status `none`, a link is still waiting for its check. */
+    ticket_url: text(),
+    ticket_link_status: text({ enum: TICKET_LINK_STATUSES }).notNull().default("none"),
+    is_hosted: boolean().notNull().default(false),
+    ticket_price_cents: integer(),
+    capacity: integer(),
+    sold: integer().notNull().default(0),
+    source: text({ enum: ["editor", "share"] }).notNull(),
+    status: text({ enum: EVENT_STATUSES }).notNull(),
+    dedupe_key: text().notNull(),
+  },
+  (table) => [
+    index().on(table.revision),
+    index().on(table.venue_id, table.starts_at),
+    index().on(table.starts_at),
+    index()
+      .on(table.created_by)
+      .where(sql`${table.created_by} is not null`),
+    index("events_pending_index")
+      .on(table.created_at)
+      .where(sql`${table.status} = 'pending'`),
+    index("events_unchecked_link_index")
+      .on(table.starts_at)
+      .where(sql`${table.ticket_url} is not null and ${table.ticket_link_status} = 'none'`),
+  ],
+);
+
+/** Written by a trigger for each deleted event or venue. */
+export const catalogRemovals = pgTable("catalog_removals", {
+  revision: bigint({ mode: "number" }).primaryKey(),
+  id: uuid().notNull(),
+});
+
+export const images = pgTable(
+  "images",
+  {
+    id: id(),
+    owner_id: creditedTo(),
+    /** A private image is served only to its owner and to editors. */
+    is_public: boolean().notNull().default(false),
+    media_type: text().notNull(),
+    bytes: bytes().notNull(),
+    created_at: instant().notNull(),
+  },
+  (table) => [index().on(table.owner_id)],
+);
+
+export type EventRow = typeof events.$inferSelect;
+export type VenueRow = typeof venues.$inferSelect;

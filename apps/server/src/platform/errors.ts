@@ -1,0 +1,25 @@
+/** A 4xx (or a 503): a stable code for programs and a sentence for the user. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: 400 | 401 | 403 | 404 | 409 | 413 | 429 | 503,
+    readonly code: string,
+    message: string,
+    readonly extra: { field?: string; retryAfterSeconds?: number } = {},
+  ) {
+    super(message);
+  }
+}
+
+export const malformed = (message: string, field?: string) =>
+  new Refusal(400, "malformed", message, { field });
+
+/** Absent, or not yours: the two cannot be told apart. */
+export const notFound = (what: string) =>
+  new Refusal(404, "not_found", `We can't find that ${what}.`);
+
+export const againstRule = (code: string, message: string) => new Refusal(409, code, message);
+
+export const notEditor = () => new Refusal(403, "not_editor", "Only editors can do that.");
+
+/** Something that whoever ran the command can fix. It is printed with no stack. */
+export class OperatorError extends Error {}

@@ -1,0 +1,44 @@
+import { authChores } from "./auth/chores";
+import { authRoutes } from "./auth/routes";
+import { catalogRoutes } from "./catalog/routes";
+import type { Chore } from "./context";
+import { editorRoutes } from "./editor/routes";
+import { friendRoutes } from "./friends/routes";
+import { homeRoutes } from "./home/routes";
+import type { Route } from "./http/route";
+import { importRoutes } from "./imports/routes";
+import { pointRoutes } from "./points/routes";
+import { profileRoutes } from "./profile/routes";
+import { reviewRoutes } from "./review/routes";
+import { savedRoutes } from "./saved/routes";
+import { searchRoutes } from "./search/routes";
+import { shareChores } from "./shares/chores";
+import { shareRoutes } from "./shares/routes";
+import { systemRoutes } from "./system/routes";
+import { ticketLinkChores } from "./ticket-links/chores";
+import { ticketChores } from "./tickets/chores";
+import { ticketRoutes } from "./tickets/routes";
+
+export const routes: Route[] = [
+  ...systemRoutes,
+  ...authRoutes,
+  ...profileRoutes,
+  ...catalogRoutes,
+  ...searchRoutes,
+  ...homeRoutes,
+  ...savedRoutes,
+  ...friendRoutes,
+  ...shareRoutes,
+  ...ticketRoutes,
+  ...pointRoutes,
+  ...importRoutes,
+  ...reviewRoutes,
+  ...editorRoutes,
+];
+
+export const chores: Chore[] = [
+  ...authChores,
+  ...shareChores,
+  ...ticketLinkChores,
+  ...ticketChores,
+];

@@ -1,0 +1,3 @@
+import type { Chore } from "../context";
+
+export const ticketChores: Chore[] = [];
