@@ -1,6 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 
 const APP_ID = process.env.APP_ID ?? "com.example.cityevents";
+const MAPS_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
 const config: ExpoConfig = {
   name: "City Events",
@@ -13,6 +14,7 @@ const config: ExpoConfig = {
   android: { package: APP_ID },
   web: { output: "single" },
   experiments: { typedRoutes: true, reactCompiler: true },
+  extra: { hasGoogleMaps: !!MAPS_KEY },
   plugins: [
     "expo-router",
     "expo-font",
@@ -20,6 +22,7 @@ const config: ExpoConfig = {
     "expo-apple-authentication",
     "expo-notifications",
     "@react-native-community/datetimepicker",
+    ["react-native-maps", { androidGoogleMapsApiKey: MAPS_KEY }],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-location",

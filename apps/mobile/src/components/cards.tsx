@@ -1,9 +1,9 @@
 import { formatStart, type Card } from "@city-events/core";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { dotted, hrefOf, nameOf, standingOf } from "@/lib/card-facts";
+import { dotted, nameOf, standingOf } from "@/lib/card-facts";
 import { now } from "@/lib/clock";
+import { openCard } from "@/store/opened-card";
 import { CardPoster, ForYouTag, StandingBadges } from "./card-parts";
 import { MarkedText, type Range } from "./marked-text";
 import { SaveButton } from "./save-button";
@@ -26,7 +26,7 @@ interface CardProps {
 
 /** The whole card is one link. Its buttons lie over it, since controls must not nest. */
 function CardLink(props: CardProps & { note?: string; className: string; children: ReactNode }) {
-  const { card, note, onPress = () => router.push(hrefOf(card)), ...touch } = props;
+  const { card, note, onPress = () => openCard(card), ...touch } = props;
   const { lead, name, place } = linesOf(card);
   const label = [name, lead, place, standingOf(card, now()), note].filter(Boolean).join(", ");
   return <Touch role="link" aria-label={label} onPress={() => onPress()} {...touch} />;

@@ -5,6 +5,7 @@ import { makeAutoObservable, observableRef } from "mobx";
 class Overlay<Subject> {
   subject: Subject | null = null;
   isOpen = false;
+  openings = 0;
 
   constructor() {
     makeAutoObservable(this, { subject: observableRef }, { autoBind: true });
@@ -13,6 +14,7 @@ class Overlay<Subject> {
   open(subject: Subject) {
     this.subject = subject;
     this.isOpen = true;
+    this.openings++;
   }
 
   close() {

@@ -1,5 +1,1 @@
-import { Screen } from "@/components/screen";
-
-export default function HomeRoute() {
-  return <Screen tab title="Home" />;
-}
+export { HomeScreen as default } from "@/features/home/home-screen";

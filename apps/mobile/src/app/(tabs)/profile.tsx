@@ -1,5 +1,1 @@
-import { Screen } from "@/components/screen";
-
-export default function ProfileRoute() {
-  return <Screen tab title="Profile" />;
-}
+export { ProfileScreen as default } from "@/features/profile/profile-screen";

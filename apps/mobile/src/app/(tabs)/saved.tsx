@@ -1,5 +1,1 @@
-import { Screen } from "@/components/screen";
-
-export default function SavedRoute() {
-  return <Screen tab title="Saved" />;
-}
+export { SavedScreen as default } from "@/features/saved/saved-screen";

@@ -14,7 +14,9 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { appearance } from "@/store/appearance";
 import { onResume, watchConnection } from "@/store/connection";
 import { session } from "@/store/session";
+import { BackgroundWork } from "./background-work";
 import { QuestionDialog } from "./question-dialog";
+import { SaveSheet } from "./save-sheet";
 import { ToastOutlet } from "./toast-outlet";
 import { WhySheet } from "./why-sheet";
 
@@ -66,6 +68,8 @@ export function AppFrame({ children }: { children: ReactNode }) {
                 <ToastOutlet />
                 {children}
                 <WhySheet />
+                <SaveSheet />
+                <BackgroundWork />
               </BottomSheetModalProvider>
               <QuestionDialog />
             </HeroUINativeProvider>

@@ -1,0 +1,1 @@
+export { CollectionOrderScreen as default } from "@/features/saved/order-screen";

@@ -1,0 +1,37 @@
+import type { Card } from "@city-events/core";
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { ResultCard } from "./cards";
+import { ListEnd } from "./screen";
+
+interface CardListProps {
+  cards: Card[];
+  header?: ReactElement;
+  empty: ReactElement;
+  /** It is on a tab, so it ends clear of the tab bar. */
+  tab?: boolean;
+  refreshing: boolean;
+  onRefresh: () => void;
+}
+
+/** Any number of cards, with pull to refresh. */
+export function CardList({ cards, header, empty, tab, ...pull }: CardListProps) {
+  return (
+    <FlashList
+      data={cards}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <View className="px-4">
+          <ResultCard card={item} />
+        </View>
+      )}
+      // What is saved goes on top, and should be seen there.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<View className="px-4">{empty}</View>}
+      ListFooterComponent={<ListEnd tab={tab} />}
+      {...pull}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import type { Card, EventDetail } from "@city-events/core";
+
+/** An event as far as its card tells, for when the rest has not come or cannot. */
+export function provisionalEvent(card: Card | undefined): EventDetail | undefined {
+  if (card?.type !== "event") return undefined;
+  return {
+    ...card,
+    venue_id: card.venue.id,
+    venue: { ...card.venue, address: null, lat: null, lng: null },
+    ticket_url: null,
+    ticket_link_status: "none",
+    ticket_price_cents: null,
+    capacity: null,
+    sold: 0,
+    source: "editor",
+    rejection: null,
+    attendance: null,
+    friends_going: [],
+    friends_going_count: 0,
+  };
+}

@@ -1,0 +1,107 @@
+import { fold, type Person } from "@city-events/core";
+import { router } from "expo-router";
+import { useState } from "react";
+import { api } from "@/api";
+import { Button } from "@/components/button";
+import { Field } from "@/components/field";
+import { PersonRow } from "@/components/person-row";
+import { RowGroup } from "@/components/rows";
+import { Sheet } from "@/components/sheet";
+import { RowsSkeleton } from "@/components/skeletons";
+import { EmptyState, Loaded } from "@/components/states";
+import { useFriends } from "@/store/friends";
+import { offerNotifications } from "@/store/push-gateway";
+import { useAction } from "@/store/use-action";
+import { useResource } from "@/store/use-resource";
+
+const FILTER_FROM = 8;
+const MOST_ROWS = 40;
+
+interface SendSheetProps {
+  eventId: string;
+  open: boolean;
+  onClose: () => void;
+}
+
+/** Fetches nothing until it is first opened. */
+export function SendSheet(props: SendSheetProps) {
+  const [wanted, setWanted] = useState(false);
+  if (props.open && !wanted) setWanted(true);
+  return wanted ? <FriendPicker {...props} /> : null;
+}
+
+function FriendPicker({ eventId, open, onClose }: SendSheetProps) {
+  const people = useFriends();
+  const earlier = useResource(
+    `invited/${eventId}`,
+    (signal) => api.friends.invited({ params: { id: eventId } }, { signal }),
+    { persist: false },
+  );
+  const [justSent, setJustSent] = useState<string[]>([]);
+  const [filter, setFilter] = useState("");
+  const sent = new Set([...justSent, ...(earlier.data?.items.map(({ to_id }) => to_id) ?? [])]);
+
+  async function send(to_id: string) {
+    offerNotifications();
+    await api.friends.invite({ body: { event_id: eventId, to_id } });
+    setJustSent((ids) => [...ids, to_id]);
+  }
+  function findFriends() {
+    onClose();
+    router.push("/friends");
+  }
+
+  return (
+    <Sheet open={open} title="Send to friends" onClose={onClose}>
+      <Loaded resource={people} skeleton={<RowsSkeleton />}>
+        {({ items }) => {
+          const friends = items.filter(({ relation }) => relation === "friend");
+          const matches = friends.filter(({ display_name, handle }) =>
+            fold(`${display_name} ${handle}`).includes(fold(filter)),
+          );
+          const note = matches.length > MOST_ROWS ? "Type a name to see the rest." : undefined;
+          return friends.length === 0 ? (
+            <EmptyState icon="people-outline" title="No friends yet" note="Add them by handle.">
+              <Button label="Find friends" onPress={findFriends} />
+            </EmptyState>
+          ) : (
+            <>
+              {friends.length >= FILTER_FROM && (
+                <Field label="Find a friend" onChangeText={setFilter} defaultValue={filter} />
+              )}
+              <RowGroup note={matches.length === 0 ? "No friend has that name." : note}>
+                {matches.slice(0, MOST_ROWS).map((friend) => (
+                  <SendRow key={friend.id} friend={friend} sent={sent.has(friend.id)} send={send} />
+                ))}
+              </RowGroup>
+            </>
+          );
+        }}
+      </Loaded>
+    </Sheet>
+  );
+}
+
+interface SendRowProps {
+  friend: Person;
+  sent: boolean;
+  send: (id: string) => Promise<void>;
+}
+
+function SendRow({ friend, sent, send }: SendRowProps) {
+  const { run, busy } = useAction(send);
+  const label = sent ? "Sent" : "Send";
+  return (
+    <PersonRow person={friend}>
+      <Button
+        look={sent ? "ghost" : "secondary"}
+        icon={sent ? "checkmark" : undefined}
+        label={label}
+        accessibilityLabel={`${label} to ${friend.display_name}`}
+        busy={busy}
+        disabled={sent}
+        onPress={() => run(friend.id)}
+      />
+    </PersonRow>
+  );
+}

@@ -1,0 +1,66 @@
+import { CITY } from "@city-events/core";
+import { router } from "expo-router";
+import { View } from "react-native";
+import { IconButton } from "@/components/button";
+import { QuizBanner } from "@/components/quiz-banner";
+import { ScrollScreen } from "@/components/screen";
+import { Bone, RailSkeleton } from "@/components/skeletons";
+import { Loaded, StaleNotice } from "@/components/states";
+import { Text } from "@/components/text";
+import { useInbox } from "@/store/friends";
+import { LocationBanner } from "./location-banner";
+import { RightNow } from "./right-now";
+import { Shelf } from "./shelf";
+import { isStillOn, SHELF_NAMES, shelfOf, useHome } from "./use-home";
+
+const SKELETON = (
+  <>
+    <Bone className="h-6 w-28" />
+    <Bone className="h-72 rounded-3xl" />
+    <Bone className="h-6 w-28" />
+    <RailSkeleton />
+  </>
+);
+
+export function HomeScreen() {
+  const { home, location } = useHome();
+  const inbox = useInbox();
+  return (
+    <ScrollScreen
+      tab
+      title={CITY.name}
+      onRefresh={home.pull}
+      refreshing={home.refreshing}
+      className="gap-6 pt-1"
+      actions={
+        <>
+          <IconButton
+            icon="mail-outline"
+            label="Invites"
+            count={inbox.data?.unread}
+            onPress={() => router.push("/invites")}
+          />
+        </>
+      }
+    >
+      <Loaded resource={home} skeleton={SKELETON}>
+        {(data) => (
+          <>
+            <View className="gap-2.5">
+              <StaleNotice error={home.error} />
+              <Text role="heading" kind="title">
+                Right now
+              </Text>
+              <RightNow picks={data.right_now.items.filter(({ item }) => isStillOn(item))} />
+              <LocationBanner status={location} onAllowed={home.refresh} />
+              <QuizBanner />
+            </View>
+            {SHELF_NAMES.map((name) => (
+              <Shelf key={name} name={name} events={shelfOf(data, name)} />
+            ))}
+          </>
+        )}
+      </Loaded>
+    </ScrollScreen>
+  );
+}

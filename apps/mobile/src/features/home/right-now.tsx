@@ -1,0 +1,59 @@
+import { formatTime, type HomePick } from "@city-events/core";
+import { View } from "react-native";
+import { CardPoster, ForYouTag, StandingBadges } from "@/components/card-parts";
+import { Icon } from "@/components/icon";
+import { Row, RowGroup } from "@/components/rows";
+import { Text } from "@/components/text";
+import { Touch } from "@/components/touch";
+import { dotted, nameOf } from "@/lib/card-facts";
+import { openCard } from "@/store/opened-card";
+
+function PickRow({ item, why }: HomePick) {
+  const place =
+    item.type === "event" ? dotted(formatTime(item.starts_at), item.venue.name) : item.neighborhood;
+  return (
+    <View testID="pick">
+      <Touch
+        role="link"
+        aria-label={[nameOf(item), place, ...why].filter(Boolean).join(", ")}
+        onPress={() => openCard(item)}
+        className="flex-row items-center gap-3 p-3"
+      >
+        <CardPoster card={item} className="h-22 w-19 self-start" />
+        <View className="flex-1 gap-0.5">
+          <Text kind="strong" numberOfLines={2}>
+            {nameOf(item)}
+          </Text>
+          <View className="flex-row items-center gap-1.5">
+            <Text kind="small" tone="muted" numberOfLines={1} className="shrink">
+              {place}
+            </Text>
+            <StandingBadges card={item} />
+          </View>
+          <Text kind="note" className="mt-0.5 font-medium">
+            {dotted(...why)}
+          </Text>
+        </View>
+        <Icon name="chevron-forward" size={16} className="text-muted" />
+      </Touch>
+      <ForYouTag card={item} onPoster className="absolute left-3 top-3 min-h-11 p-1" />
+    </View>
+  );
+}
+
+export function RightNow({ picks }: { picks: HomePick[] }) {
+  return (
+    <RowGroup>
+      {picks.map((pick) => (
+        <PickRow key={pick.item.id} {...pick} />
+      ))}
+      {picks.length === 0 && (
+        <Row
+          icon="moon-outline"
+          title="The city is quiet"
+          note="Nothing starts in the next 3 hours. See what is coming up below."
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,37 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { IconButton } from "@/components/button";
+import { CardList } from "@/components/card-list";
+import { Screen } from "@/components/screen";
+import { ResultsSkeleton } from "@/components/skeletons";
+import { EmptyState, Loaded } from "@/components/states";
+import { SHELF_NAMES, shelfOf, SHELVES, useHome } from "./use-home";
+
+/** One of Home's shelves as a list. */
+export function ShelfScreen() {
+  const params = useLocalSearchParams<{ name: string }>();
+  const name = SHELF_NAMES.find((known) => known === params.name) ?? "tonight";
+  const { home } = useHome();
+  return (
+    <Screen
+      title={SHELVES[name].title}
+      actions={
+        <IconButton
+          icon="search-outline"
+          label="Search"
+          onPress={() => router.dismissTo("/search")}
+        />
+      }
+    >
+      <CardList
+        cards={home.data ? shelfOf(home.data, name) : []}
+        refreshing={home.refreshing}
+        onRefresh={home.pull}
+        empty={
+          <Loaded resource={home} skeleton={<ResultsSkeleton />}>
+            {() => <EmptyState icon="calendar-outline" title={SHELVES[name].empty} />}
+          </Loaded>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import { router } from "expo-router";
+import { observer } from "mobx-react-lite";
+import { useState } from "react";
+import { View } from "react-native";
+import { Avatar } from "@/components/avatar";
+import { Button } from "@/components/button";
+import { Row, RowGroup } from "@/components/rows";
+import { ScrollScreen } from "@/components/screen";
+import { StaleNotice } from "@/components/states";
+import { Text } from "@/components/text";
+import { plural } from "@/lib/plural";
+import { useFriends, useInbox } from "@/store/friends";
+import { deleteAccount, signOut } from "@/store/leaving";
+import { session } from "@/store/session";
+import { useAction } from "@/store/use-action";
+import { useFreshening } from "@/store/use-resource";
+import { AppearanceRow } from "./appearance-row";
+import { EditProfileSheet } from "./edit-profile-sheet";
+import { PointsSection } from "./points-section";
+import { TicketsSection } from "./tickets-section";
+
+function PeopleRows() {
+  const requests = useFriends().data?.items.filter(({ relation }) => relation === "received");
+  const unread = useInbox().data?.unread;
+  return (
+    <RowGroup label="People">
+      <Row
+        icon="people-outline"
+        title="Friends"
+        note="Find people and answer requests"
+        value={requests?.length ? plural(requests.length, "request") : undefined}
+        onPress={() => router.push("/friends")}
+      />
+      <Row
+        icon="mail-outline"
+        title="Invites"
+        note="Events that friends sent you"
+        value={unread ? `${unread} new` : undefined}
+        onPress={() => router.push("/invites")}
+      />
+    </RowGroup>
+  );
+}
+
+export const ProfileScreen = observer(function ProfileScreen() {
+  const { profile } = session;
+  const [editing, setEditing] = useState(false);
+  const leaving = useAction(signOut);
+  const deleting = useAction(deleteAccount);
+  useFreshening(session.refreshProfile);
+  if (!profile) return null;
+
+  return (
+    <ScrollScreen tab title="Profile">
+      <StaleNotice />
+      <View className="flex-row items-center gap-3.5">
+        <Avatar name={profile.display_name} size="large" />
+        <View className="flex-1">
+          <Text kind="title" numberOfLines={2}>
+            {profile.display_name}
+          </Text>
+          <Text tone="muted" numberOfLines={1}>{`@${profile.handle}`}</Text>
+        </View>
+        <Button label="Edit" accessibilityLabel="Edit profile" onPress={() => setEditing(true)} />
+      </View>
+      <PointsSection />
+      <TicketsSection />
+      <PeopleRows />
+      <RowGroup label="Preferences">
+        <Row
+          icon="sparkles-outline"
+          title={profile.quiz_done ? "Retake the quiz" : "Take the quiz"}
+          note="Your answers decide what is tagged For you"
+          onPress={() => router.push("/quiz")}
+        />
+        <AppearanceRow />
+      </RowGroup>
+      <RowGroup label="Account" note={profile.email ? `Signed in as ${profile.email}` : undefined}>
+        <Row
+          icon="log-out-outline"
+          title="Sign out"
+          disabled={leaving.busy}
+          onPress={leaving.run}
+        />
+        <Row
+          danger
+          icon="trash-outline"
+          title="Delete account"
+          disabled={deleting.busy}
+          onPress={deleting.run}
+        />
+      </RowGroup>
+      <EditProfileSheet profile={profile} open={editing} onClose={() => setEditing(false)} />
+    </ScrollScreen>
+  );
+});

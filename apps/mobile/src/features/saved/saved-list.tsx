@@ -1,0 +1,51 @@
+import type { Favorite } from "@city-events/core";
+import { observer } from "mobx-react-lite";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { CardList } from "@/components/card-list";
+import { ResultsSkeleton } from "@/components/skeletons";
+import { FailedState, StaleNotice } from "@/components/states";
+import { plural } from "@/lib/plural";
+import { connection } from "@/store/connection";
+import { saved } from "@/store/saved";
+import { useFreshening, usePull } from "@/store/use-resource";
+
+interface SavedListProps {
+  favorites: Favorite[];
+  header?: ReactElement;
+  empty: ReactElement;
+  tab?: boolean;
+}
+
+/** Favorites from the device at once, refreshed behind the scenes, with what is still unsent. */
+export const SavedList = observer(function SavedList(props: SavedListProps) {
+  const { favorites, header, empty, tab } = props;
+  const { sync } = saved();
+  const { confirmed, queue, error } = sync;
+  const { refreshing, pull } = usePull(() => sync.refresh());
+  useFreshening(() => sync.refresh());
+
+  const unsent = queue.length ? `${plural(queue.length, "change")} will sync later.` : undefined;
+  const unloaded = error ? (
+    <FailedState {...{ error, refreshing, pull }} offline={!connection.online} />
+  ) : (
+    <ResultsSkeleton />
+  );
+  return (
+    <CardList
+      tab={tab}
+      cards={favorites.map(({ item }) => item)}
+      refreshing={refreshing}
+      onRefresh={pull}
+      empty={confirmed ? empty : unloaded}
+      header={
+        <View>
+          {(confirmed || unsent) && (
+            <StaleNotice error={error} note={unsent} className="mx-4 mb-2" />
+          )}
+          {header}
+        </View>
+      }
+    />
+  );
+});

@@ -1,0 +1,47 @@
+import { router } from "expo-router";
+import { observer } from "mobx-react-lite";
+import { View } from "react-native";
+import { Button } from "@/components/button";
+import { Screen } from "@/components/screen";
+import { EmptyState } from "@/components/states";
+import { Text } from "@/components/text";
+import { plural } from "@/lib/plural";
+import { saved } from "@/store/saved";
+import { CollectionRail } from "./collection-rail";
+import { SavedList } from "./saved-list";
+
+export const SavedScreen = observer(function SavedScreen() {
+  const { favorites } = saved();
+  return (
+    <Screen tab title="Saved">
+      <SavedList
+        tab
+        favorites={favorites}
+        header={
+          <>
+            <CollectionRail />
+            <View className="flex-row items-baseline justify-between px-4 pb-1 pt-6">
+              <Text role="heading" kind="title">
+                All
+              </Text>
+              {favorites.length > 0 && (
+                <Text kind="small" tone="muted">
+                  {plural(favorites.length, "item")}
+                </Text>
+              )}
+            </View>
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="bookmark-outline"
+            title="Nothing saved yet"
+            note="Tap the bookmark on an event or venue to keep it here."
+          >
+            <Button label="Find something to do" onPress={() => router.navigate("/search")} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+});

@@ -1,0 +1,65 @@
+import { NEIGHBORHOODS, type Point } from "@city-events/core";
+import { View } from "react-native";
+import { Icon } from "@/components/icon";
+import { Text } from "@/components/text";
+
+const POINTS_PER_KM = 26;
+const KM_PER_DEGREE = 111.2;
+const RINGS_KM = [1, 2, 3, 4, 5, 6];
+const LABEL = { width: 110, height: 18 };
+const REACH = { x: 125, y: 70 };
+
+/** The neighborhoods around a point, in points from the centre, less those that would collide. */
+function surroundings(point: Point) {
+  const scale = KM_PER_DEGREE * POINTS_PER_KM;
+  const placed = [{ name: "", x: 0, y: -12 }];
+  for (const { name, lat, lng } of NEIGHBORHOODS) {
+    const x = (lng - point.lng) * scale * Math.cos((point.lat * Math.PI) / 180);
+    const y = (point.lat - lat) * scale;
+    const collides = placed.some(
+      (other) =>
+        Math.abs(other.x - x) < (other.name ? LABEL.width : LABEL.width / 2) &&
+        Math.abs(other.y - y) < LABEL.height * (other.name ? 1 : 1.5),
+    );
+    if (!collides && Math.abs(x) < REACH.x && Math.abs(y) < REACH.y) placed.push({ name, x, y });
+  }
+  return placed.slice(1);
+}
+
+/** Where there are no map tiles: the pin among the neighborhoods near it, north up, to scale. */
+export function OutlineMap({ point, name }: { point: Point; name: string }) {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Map with a pin at ${name}`}
+      className="h-44 items-center justify-center overflow-hidden bg-default/60"
+    >
+      {RINGS_KM.map((km) => (
+        <View
+          key={km}
+          className="absolute rounded-full border border-border"
+          style={{ width: 2 * km * POINTS_PER_KM, height: 2 * km * POINTS_PER_KM }}
+        />
+      ))}
+      {surroundings(point).map(({ name: hood, x, y }) => (
+        <Text
+          key={hood}
+          kind="note"
+          tone="muted"
+          allowFontScaling={false}
+          className="absolute font-medium text-[11px]"
+          style={{ transform: [{ translateX: x }, { translateY: y }] }}
+        >
+          {hood}
+        </Text>
+      ))}
+      <View className="mb-7">
+        <Icon name="location" size={32} />
+      </View>
+      <Text kind="note" tone="muted" className="absolute bottom-1.5 right-2.5 text-[10px]">
+        Rings are 1 km apart
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { api } from "@/api";
+import { Button } from "@/components/button";
+import { ResultCard } from "@/components/cards";
+import { ResultsSkeleton } from "@/components/skeletons";
+import { Loaded } from "@/components/states";
+import { Text } from "@/components/text";
+import { useResource } from "@/store/use-resource";
+
+const AT_FIRST = 5;
+const MORE = 20;
+const MOST = 200;
+
+export function UpcomingEvents({ venueId }: { venueId: string }) {
+  const [shown, setShown] = useState(AT_FIRST);
+  const events = useResource(`upcoming/${venueId}`, (signal) =>
+    api.catalog.upcoming({ query: { venue_id: venueId, limit: MOST } }, { signal }),
+  );
+  return (
+    <View className="gap-1">
+      <Text role="heading" kind="title">
+        Upcoming events
+      </Text>
+      <Loaded resource={events} skeleton={<ResultsSkeleton count={2} />}>
+        {({ items }) => (
+          <View>
+            {items.length === 0 && <Text tone="muted">Nothing is listed here yet.</Text>}
+            {items.slice(0, shown).map((card) => (
+              <ResultCard key={card.id} card={card} />
+            ))}
+            {items.length > shown && (
+              <Button label="Show more" onPress={() => setShown(shown + MORE)} className="mt-2" />
+            )}
+          </View>
+        )}
+      </Loaded>
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { OutlineMap as VenueMap } from "./outline-map";
