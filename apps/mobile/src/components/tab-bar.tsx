@@ -22,10 +22,10 @@ export function FloatingTabBar({ tabs, state, navigation }: FloatingTabBarProps)
     <View pointerEvents="box-none" className="absolute inset-x-0 bottom-0">
       <LinearGradient
         pointerEvents="none"
-        colors={[`${ground}00`, `${ground}f2`]}
-        style={{ height: 24 }}
+        colors={[`${ground}00`, ground]}
+        style={{ height: 28 }}
       />
-      <View role="tablist" className="flex-row bg-background/95 px-2 pb-safe-or-2">
+      <View role="tablist" className="flex-row bg-background px-2 pb-safe-or-2">
         {tabs.map((tab) => {
           const route = state.routes.find(({ name }) => name === tab.route);
           if (!route) return null;

@@ -32,18 +32,18 @@ function useNewInvites(inbox: ReturnType<typeof useInbox>): string[] {
   const isFocused = useIsFocused();
   const [wereNew, setWereNew] = useState<string[]>([]);
   const unseen = inbox.data?.items.filter(({ seen }) => !seen).map(({ id }) => id) ?? [];
+  if (unseen.some((id) => !wereNew.includes(id))) setWereNew([...wereNew, ...unseen]);
 
   const markSeen = useEffectEvent(async () => {
     if (unseen.length === 0) return;
     await api.friends.markSeen({ body: { ids: unseen } });
-    setWereNew((ids) => [...ids, ...unseen]);
     await inbox.refresh();
   });
   useEffect(() => {
     // If it fails they stay unread, and the next answer tries again.
     if (isFocused) markSeen().catch(() => {});
   }, [isFocused, inbox.data]);
-  return [...wereNew, ...unseen];
+  return wereNew;
 }
 
 export function InvitesScreen() {

@@ -6,11 +6,12 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { useFonts } from "expo-font";
 import { SplashScreen } from "expo-router";
-import { HeroUINativeProvider, type HeroUINativeConfig } from "heroui-native/provider";
+import { HeroUINativeProvider } from "heroui-native/provider";
 import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { appearance } from "@/store/appearance";
 import { onResume, watchConnection } from "@/store/connection";
 import { session } from "@/store/session";
@@ -28,10 +29,8 @@ const FONTS = {
   Inter_700Bold,
 };
 
-const HERO_UI: HeroUINativeConfig = {
-  devInfo: { stylingPrinciples: false },
-  toast: { maxVisibleToasts: 1 },
-};
+/** Toasts drop in below the header, so that they never cover Back. */
+const HEADER_HEIGHT = 60;
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -57,13 +56,18 @@ function useStartUp(): boolean {
 
 /** The providers, and the overlays that any screen may open. */
 export function AppFrame({ children }: { children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  const config = {
+    devInfo: { stylingPrinciples: false },
+    toast: { maxVisibleToasts: 1, insets: { top: insets.top + HEADER_HEIGHT } },
+  };
   if (!useStartUp()) return null;
   return (
     <View className="flex-1 items-center bg-background">
       <View className="w-full flex-1 overflow-hidden web:max-w-140">
         <GestureHandlerRootView>
           <KeyboardProvider>
-            <HeroUINativeProvider config={HERO_UI}>
+            <HeroUINativeProvider config={config}>
               <BottomSheetModalProvider>
                 <ToastOutlet />
                 {children}

@@ -2,9 +2,9 @@ import { View } from "react-native";
 import { Poster } from "@/components/poster";
 
 const POSTERS = [
-  { seed: "c", place: "-mr-10 mt-10 h-45 w-36 -rotate-10" },
+  { seed: "c", place: "-mr-18 mt-10 h-45 w-36 -rotate-10" },
   { seed: "*", place: "z-10 h-55 w-44 border-4 border-background" },
-  { seed: "M", place: "-ml-10 mt-10 h-45 w-36 rotate-10" },
+  { seed: "M", place: "-ml-18 mt-10 h-45 w-36 rotate-10" },
 ];
 
 /** Three posters, fanned out. */

@@ -33,12 +33,12 @@ export function OutlineMap({ point, name }: { point: Point; name: string }) {
       accessible
       role="img"
       aria-label={`Map with a pin at ${name}`}
-      className="h-44 items-center justify-center overflow-hidden bg-default/60"
+      className="h-44 items-center justify-center overflow-hidden bg-default"
     >
       {RINGS_KM.map((km) => (
         <View
           key={km}
-          className="absolute rounded-full border border-border"
+          className="absolute rounded-full border border-field-border"
           style={{ width: 2 * km * POINTS_PER_KM, height: 2 * km * POINTS_PER_KM }}
         />
       ))}
