@@ -10,6 +10,7 @@ import { importRoutes } from "./imports/routes";
 import { pointRoutes } from "./points/routes";
 import { profileRoutes } from "./profile/routes";
 import { reviewRoutes } from "./review/routes";
+import { savedChores } from "./saved/chores";
 import { savedRoutes } from "./saved/routes";
 import { searchRoutes } from "./search/routes";
 import { shareChores } from "./shares/chores";
@@ -38,6 +39,7 @@ export const routes: Route[] = [
 
 export const chores: Chore[] = [
   ...authChores,
+  ...savedChores,
   ...shareChores,
   ...ticketLinkChores,
   ...ticketChores,

@@ -2,7 +2,7 @@ import { formatCents, type EventFields, type VenueFields } from "@city-events/co
 import { randomUUID } from "node:crypto";
 import type { Context } from "../context";
 import type { Db } from "../platform/database/db";
-import { againstRule, notEditor, notFound } from "../platform/errors";
+import { againstRule, idTaken, notEditor, notFound } from "../platform/errors";
 import {
   catalogWrite,
   insertEvent,
@@ -53,8 +53,7 @@ export async function addEvent(
       created_by: who.id,
       created_at: ctx.now(),
     });
-    if (!added && (await lockEvent(tx, id))?.created_by !== who.id)
-      throw againstRule("id_taken", "That id is in use.");
+    if (!added && (await lockEvent(tx, id))?.created_by !== who.id) throw idTaken();
   });
   return id;
 }

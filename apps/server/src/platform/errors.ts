@@ -19,6 +19,8 @@ export const notFound = (what: string) =>
 
 export const againstRule = (code: string, message: string) => new Refusal(409, code, message);
 
+export const idTaken = () => againstRule("id_taken", "That id is in use.");
+
 export const notEditor = () => new Refusal(403, "not_editor", "Only editors can do that.");
 
 /** Something that whoever ran the command can fix. It is printed with no stack. */

@@ -1,5 +1,6 @@
-import { endpoints } from "@city-events/core";
+import { DONE, endpoints } from "@city-events/core";
 import { route } from "../http/route";
+import { deleteAccount } from "./deletion-service";
 import { listTastes, updateProfile } from "./queries";
 import { editProfile, getProfile, saveTastes } from "./service";
 
@@ -8,6 +9,7 @@ const { profile } = endpoints;
 export const profileRoutes = [
   route(profile.get, ({ ctx, viewer }) => getProfile(ctx, viewer.id)),
   route(profile.edit, ({ ctx, viewer, body }) => editProfile(ctx, viewer.id, body)),
+  route(profile.remove, ({ ctx, viewer }) => deleteAccount(ctx, viewer.id).then(() => DONE)),
   route(profile.tastes, async ({ ctx, viewer }) => ({
     answers: await listTastes(ctx.db, viewer.id),
   })),

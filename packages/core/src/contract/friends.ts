@@ -3,6 +3,7 @@ import { EventCard } from "./cards";
 import { AttendanceState } from "./catalog";
 import { ById, Done, Id, listOf, Person, Timestamp } from "./common";
 import { endpoint } from "./endpoint";
+import { plainHandle } from "./profile";
 
 export const Acquaintance = z
   .object({ ...Person.shape, relation: z.enum(["none", "sent", "received", "friend"]) })
@@ -20,7 +21,9 @@ export const friendEndpoints = {
     path: "/users",
     summary: "People whose handle starts with the text",
     access: "user",
-    query: z.object({ handle: z.string().trim().min(2, "Type at least 2 letters.").max(40) }),
+    query: z.object({
+      handle: z.string().overwrite(plainHandle).min(2, "Type at least 2 letters.").max(40),
+    }),
     response: listOf(Acquaintance),
   }),
   list: endpoint({

@@ -18,9 +18,11 @@ export const Profile = z
   .meta({ id: "Profile" });
 export type Profile = z.infer<typeof Profile>;
 
+export const plainHandle = (typed: string) => typed.trim().replace(/^@/, "").toLowerCase();
+
 export const Handle = z
   .string()
-  .overwrite((handle) => handle.trim().replace(/^@/, "").toLowerCase())
+  .overwrite(plainHandle)
   .regex(/^[a-z0-9_]{3,24}$/, "Use 3 to 24 letters, digits or underscores.");
 
 export const ProfileEdit = z.object({ handle: Handle, display_name: line("a name", 60) }).partial();

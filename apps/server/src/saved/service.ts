@@ -1,0 +1,128 @@
+import { MOST_COLLECTIONS, MOST_FAVORITES, type SaveTarget } from "@city-events/core";
+import { z } from "zod";
+import type { Viewer } from "../auth/viewers";
+import { eventCard, venueCard } from "../catalog/cards";
+import { readCursor, toPage } from "../platform/cursor";
+import type { Db } from "../platform/database/db";
+import { againstRule, idTaken, notFound } from "../platform/errors";
+import type { Platform } from "../platform/platform";
+import { lockProfile } from "../profile/queries";
+import * as queries from "./queries";
+
+/** Runs a write in its user's turn. One that repeats a `writeId` only gets the first answer again. */
+export function writeOnce<Answer extends object>(
+  { db, now }: Platform,
+  user_id: string,
+  write_id: string | undefined,
+  write: (tx: Db) => Promise<Answer>,
+): Promise<Answer> {
+  return db.transaction(async (tx) => {
+    await lockProfile(tx, user_id);
+    const earlier = write_id && (await queries.findAppliedWrite(tx, user_id, write_id));
+    if (earlier) return earlier.answer as Answer;
+    const answer = await write(tx);
+    if (write_id) await queries.insertAppliedWrite(tx, { user_id, write_id, answer, at: now() });
+    return answer;
+  });
+}
+
+export async function requireCollection(db: Db, userId: string, id: string) {
+  const collection = await queries.findCollection(db, userId, id);
+  if (!collection) throw notFound("collection");
+  return collection;
+}
+
+export async function favoritesPage(
+  db: Db,
+  viewer: Viewer,
+  query: { collection_id?: string; cursor?: string; limit: number },
+) {
+  const before = readCursor(z.int(), query.cursor);
+  if (query.collection_id) await requireCollection(db, viewer.id, query.collection_id);
+  const rows = await queries.listFavorites(db, {
+    userId: viewer.id,
+    collectionId: query.collection_id,
+    before,
+    limit: query.limit + 1,
+  });
+  const page = toPage(rows, query.limit, (row) => row.serial);
+  const items = page.items.map(({ event, venue, serial, ...favorite }) => ({
+    ...favorite,
+    item: event
+      ? eventCard(
+          { ...event, venue_name: venue.name, neighborhood_id: venue.neighborhood_id },
+          viewer.tastes,
+        )
+      : venueCard(venue, viewer.tastes),
+  }));
+  return { ...page, items };
+}
+
+type NewFavorite = SaveTarget & {
+  id?: string;
+  user_id: string;
+  collection_id?: string | null;
+  now: Date;
+};
+
+async function addFavorite(tx: Db, { id, user_id, target_type, target_id, now }: NewFavorite) {
+  if ((await queries.countFavorites(tx, user_id)) >= MOST_FAVORITES) {
+    throw againstRule("too_many_favorites", `You can save up to ${MOST_FAVORITES} items.`);
+  }
+  const favorite = await queries.insertFavorite(tx, {
+    id,
+    user_id,
+    target_type,
+    target_id,
+    created_at: now,
+  });
+  if (!favorite) throw idTaken();
+  return favorite;
+}
+
+/** The caller has checked that the user may see the target. Saving again only adds the collection. */
+export async function saveFavorite(tx: Db, wanted: NewFavorite) {
+  const { user_id, target_type, target_id, collection_id } = wanted;
+  await lockProfile(tx, user_id);
+  if (collection_id) await requireCollection(tx, user_id, collection_id);
+  const { id } =
+    (await queries.findFavorite(tx, user_id, target_id)) ?? (await addFavorite(tx, wanted));
+  if (collection_id) await queries.addToCollection(tx, collection_id, id);
+  return { id, target_type, target_id };
+}
+
+export async function unsave(tx: Db, userId: string, targetId: string, collectionId?: string) {
+  if (collectionId) await requireCollection(tx, userId, collectionId);
+  const favorite = await queries.findFavorite(tx, userId, targetId);
+  if (!favorite) return;
+  await (collectionId
+    ? queries.takeFromCollection(tx, collectionId, favorite.id)
+    : queries.deleteFavorite(tx, favorite.id));
+}
+
+export async function addCollection(
+  tx: Db,
+  user_id: string,
+  { id, name }: { id?: string; name: string },
+) {
+  const own = await queries.listCollections(tx, user_id);
+  const repeated = own.find((collection) => collection.id === id);
+  if (repeated) return repeated;
+  if (own.length >= MOST_COLLECTIONS)
+    throw againstRule(
+      "too_many_collections",
+      `You can have up to ${MOST_COLLECTIONS} collections.`,
+    );
+  const position = (own.at(-1)?.position ?? -1) + 1;
+  const added = await queries.insertCollection(tx, { id, user_id, name, position });
+  if (!added) throw idTaken();
+  return added;
+}
+
+/** An id that is gone is skipped, since the order may have been chosen offline. */
+export async function orderCollections(tx: Db, userId: string, ids: string[]) {
+  const own = (await queries.listCollections(tx, userId)).map(({ id }) => id);
+  await queries.setCollectionOrder(tx, userId, [
+    ...new Set([...ids.filter((id) => own.includes(id)), ...own]),
+  ]);
+}
