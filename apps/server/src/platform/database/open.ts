@@ -3,6 +3,7 @@ import { eq, sql } from "drizzle-orm";
 import type { Config } from "../config";
 import { OperatorError } from "../errors";
 import type { Log } from "../log";
+import { MIGRATIONS_FOLDER } from "../paths";
 import type { Database, Db } from "./db";
 import { neighborhoods } from "./schema/catalog";
 import { facts } from "./schema/system";
@@ -28,10 +29,19 @@ async function syncNeighborhoods(db: Db): Promise<void> {
     .onConflictDoUpdate({ target: neighborhoods.id, set: { name: sql`excluded.name` } });
 }
 
+/** The database with its tables made, and nothing written to them. */
+export async function connect(
+  config: Config,
+  log: Log,
+  migrations = MIGRATIONS_FOLDER,
+): Promise<Database> {
+  return config.databaseUrl
+    ? (await import("./server")).openServer(config.databaseUrl, migrations, log)
+    : (await import("./embedded")).openEmbedded(config.memory ? null : config.dataDir, migrations);
+}
+
 export async function openDatabase(config: Config, log: Log): Promise<Database> {
-  const database = config.databaseUrl
-    ? await (await import("./server")).openServer(config.databaseUrl, log)
-    : await (await import("./embedded")).openEmbedded(config.memory ? null : config.dataDir);
+  const database = await connect(config, log);
   try {
     await checkPurpose(database.db, config);
     await syncNeighborhoods(database.db);

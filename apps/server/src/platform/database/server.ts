@@ -3,7 +3,6 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 import { OperatorError } from "../errors";
 import type { Log } from "../log";
-import { MIGRATIONS_FOLDER } from "../paths";
 import { ADVISORY_LOCKS, type Database, type Db, type Listener } from "./db";
 
 const RECONNECT_MS = 500;
@@ -48,20 +47,24 @@ function notifications(options: pg.ClientConfig) {
   };
 }
 
-async function migrateAlone(pool: pg.Pool): Promise<void> {
+async function migrateAlone(pool: pg.Pool, migrationsFolder: string): Promise<void> {
   const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(`DATABASE_URL: cannot connect (${error.message || error.code}).`);
   });
   try {
     await client.query("select pg_advisory_lock($1)", [ADVISORY_LOCKS.migrations]);
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_FOLDER });
+    await migrate(drizzle(client), { migrationsFolder });
   } finally {
     // Ending the connection also ends its lock.
     client.release(true);
   }
 }
 
-export async function openServer(connectionString: string, log: Log): Promise<Database> {
+export async function openServer(
+  connectionString: string,
+  migrationsFolder: string,
+  log: Log,
+): Promise<Database> {
   const options = {
     connectionString,
     keepAlive: true,
@@ -72,7 +75,7 @@ export async function openServer(connectionString: string, log: Log): Promise<Da
   pool.on("error", (err) => log.warn({ err }, "database connection lost"));
   // A connection lost mid-transaction fails its query; unheard, it would also end the process.
   pool.on("connect", (client) => client.on("error", () => {}));
-  await migrateAlone(pool);
+  await migrateAlone(pool, migrationsFolder);
   const channels = notifications(options);
   return {
     db: drizzle(pool) as unknown as Db,
