@@ -4,8 +4,10 @@ import { Hono, type Context as HonoContext } from "hono";
 import { bodyLimit } from "hono/body-limit";
 import type { Viewer } from "../auth/viewers";
 import type { Context } from "../context";
-import { notEditor, notFound, Refusal } from "../platform/errors";
+import { FOREIGN_KEY_VIOLATION, isOutage, sqlState } from "../platform/database/db";
+import { againstRule, notEditor, unavailable, notFound, Refusal } from "../platform/errors";
 import { clientAddress } from "./client-address";
+import { floodGuard } from "./flood-guard";
 import { readInput } from "./input";
 import { openApiDocument } from "./openapi";
 import type { Route } from "./route";
@@ -57,23 +59,25 @@ function json(
   });
 }
 
-function handler(ctx: Context, { endpoint, handle }: Route) {
+function handler(ctx: Context, { endpoint, handle }: Route, countRequest?: (who: string) => void) {
   const guardSize = endpoint.body || endpoint.form ? sizeGuard(endpoint) : undefined;
   return async (c: HonoContext<Env>) => {
     const started = performance.now();
     const { headers, socket } = c.env.incoming;
+    const address = () =>
+      clientAddress(
+        socket.remoteAddress ?? "",
+        c.req.header("X-Forwarded-For"),
+        ctx.config.trustedProxies,
+      );
     const viewer = await admit(ctx, endpoint, headers.authorization);
+    countRequest?.(viewer?.id ?? address());
     await guardSize?.(c, async () => {});
     const answer = await handle({
       ...(await readInput(endpoint, c.req)),
       ctx,
       viewer,
-      address: () =>
-        clientAddress(
-          socket.remoteAddress ?? "",
-          c.req.header("X-Forwarded-For"),
-          ctx.config.trustedProxies,
-        ),
+      address,
       hangUp: () => c.req.raw.signal,
     } as never);
     // Only the route's pattern is logged: an address or body can hold a token, a card or a location.
@@ -93,11 +97,12 @@ function refuse(ctx: Context, { status, code, message, extra }: Refusal): Respon
 
 export function api(ctx: Context, routes: Route[]): Hono<Env> {
   const app = new Hono<Env>();
+  const countRequest = ctx.config.rateLimits ? floodGuard() : undefined;
   for (const route of routes) {
     app.on(
       route.endpoint.method,
       route.endpoint.path.replace(/\{(\w+)\}/g, ":$1"),
-      handler(ctx, route),
+      handler(ctx, route, countRequest),
     );
   }
   let document: object | undefined;
@@ -105,7 +110,11 @@ export function api(ctx: Context, routes: Route[]): Hono<Env> {
   app.all("*", () => refuse(ctx, notFound("route")));
   return app.onError((err, c) => {
     if (err instanceof Refusal) return refuse(ctx, err);
+    if (sqlState(err) === FOREIGN_KEY_VIOLATION) {
+      return refuse(ctx, againstRule("gone", "Something that this needs was just deleted."));
+    }
     ctx.log.error({ err, method: c.req.method, route: c.req.routePath }, "request failed");
+    if (isOutage(err)) return refuse(ctx, unavailable());
     const error = { code: "server_error", message: "Something went wrong on our side. Try again." };
     return json(ctx, { error }, 500);
   });

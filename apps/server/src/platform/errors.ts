@@ -23,5 +23,10 @@ export const idTaken = () => againstRule("id_taken", "That id is in use.");
 
 export const notEditor = () => new Refusal(403, "not_editor", "Only editors can do that.");
 
+export const unavailable = () =>
+  new Refusal(503, "unavailable", "We can't do that right now. Try again in a moment.", {
+    retryAfterSeconds: 1,
+  });
+
 /** Something that whoever ran the command can fix. It is printed with no stack. */
 export class OperatorError extends Error {}

@@ -32,3 +32,14 @@ export function sqlState(error: unknown): string | undefined {
 }
 
 export const UNIQUE_VIOLATION = "23505";
+export const FOREIGN_KEY_VIOLATION = "23503";
+
+/** The server is down, restarting or out of reach, so trying again later may work. */
+export function isOutage(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  const lost = /^(?:08|57P|ECONN|EPIPE)/.test(sqlState(error) ?? "");
+  // The driver gives no code for a connection that closed under it.
+  return (
+    lost || /^Connection terminated|not queryable$/.test(error.message) || isOutage(error.cause)
+  );
+}
