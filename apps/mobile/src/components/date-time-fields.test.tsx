@@ -1,0 +1,40 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { DateField, TimeField } from "./date-time-fields";
+
+jest.mock("@react-native-community/datetimepicker", () => {
+  const { View } = require("react-native");
+  return function Picker(props) {
+    return <View testID="picker" {...props} />;
+  };
+});
+
+const picker = () => screen.getByTestId("picker").props;
+const pick = (instant) => act(() => picker().onValueChange({}, new Date(instant)));
+const onChange = jest.fn();
+
+afterEach(() => jest.restoreAllMocks());
+
+test("on iOS a date is picked in a sheet, on Miami's calendar", () => {
+  render(<DateField label="Date" value="2027-03-05" onChange={onChange} />);
+  fireEvent.press(screen.getByLabelText("Date: Fri, Mar 5, 2027"));
+  expect(picker().timeZoneName).toBe("America/New_York");
+
+  pick("2027-03-07T03:00:00Z");
+  expect(onChange).not.toHaveBeenCalled();
+  fireEvent.press(screen.getByText("Save"));
+  expect(onChange).toHaveBeenCalledWith("2027-03-06");
+});
+
+test("on Android the system's dialog sets a time on Miami's clock, or clears it", () => {
+  jest.replaceProperty(Platform, "OS", "android");
+  render(<TimeField optional label="End" value="22:30" onChange={onChange} />);
+  fireEvent.press(screen.getByLabelText("End: 10:30 PM"));
+  pick("2025-01-15T06:15:00Z");
+  expect(onChange).toHaveBeenLastCalledWith("01:15");
+  expect(screen.queryByTestId("picker")).toBeNull();
+
+  fireEvent.press(screen.getByLabelText("End: 10:30 PM"));
+  act(() => picker().onNeutralButtonPress());
+  expect(onChange).toHaveBeenLastCalledWith(null);
+});

@@ -1,0 +1,22 @@
+import { render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { VenueMap } from "./venue-map";
+
+jest.mock("react-native-maps", () => {
+  const { View } = require("react-native");
+  return { __esModule: true, default: View, Marker: (props) => <View testID="pin" {...props} /> };
+});
+
+const map = <VenueMap name="Salt Cellar" point={{ lat: 25.8, lng: -80.2 }} />;
+
+test("the system's map shows a pin at the venue", () => {
+  render(map);
+  expect(screen.getByTestId("pin").props.coordinate).toEqual({ latitude: 25.8, longitude: -80.2 });
+});
+
+test("an Android build with no maps key draws its own", () => {
+  jest.replaceProperty(Platform, "OS", "android");
+  render(map);
+  expect(screen.queryByTestId("pin")).toBeNull();
+  expect(screen.getByLabelText("Map with a pin at Salt Cellar")).toBeTruthy();
+});
