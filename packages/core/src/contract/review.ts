@@ -1,1 +1,73 @@
-export const reviewEndpoints = {};
+import { z } from "zod";
+import { VENUE_STATUSES } from "./cards";
+import { EventDetail } from "./catalog";
+import { ById, Done, Id, line, Person, Timestamp } from "./common";
+import { endpoint } from "./endpoint";
+import { EventMatch } from "./shares";
+
+export const PendingEvent = z
+  .object({
+    ...EventDetail.omit({ attendance: true, friends_going: true, friends_going_count: true }).shape,
+    venue_status: z.enum(VENUE_STATUSES),
+    needs_placing: z.boolean().describe("Its venue is new and has no coordinates yet"),
+    added_by: Person.nullable(),
+    created_at: Timestamp,
+    duplicates: z.array(EventMatch).describe("Live and pending events, likeliest first"),
+  })
+  .meta({ id: "PendingEvent" });
+export type PendingEvent = z.infer<typeof PendingEvent>;
+
+export const reviewEndpoints = {
+  queue: endpoint({
+    method: "get",
+    path: "/editor/events",
+    summary: "Pending events, the longest waiting first",
+    access: "editor",
+    query: z.object({
+      limit: z.coerce.number<number>().int().min(1).max(100).default(50),
+      cursor: z.string().max(200).optional(),
+    }),
+    response: z.object({
+      items: z.array(PendingEvent),
+      total: z.int(),
+      next_cursor: z.string().nullable(),
+    }),
+  }),
+  pending: endpoint({
+    method: "get",
+    path: "/editor/events/{id}",
+    summary: "One pending event",
+    access: "editor",
+    params: ById,
+    response: PendingEvent,
+  }),
+  approve: endpoint({
+    method: "post",
+    path: "/editor/events/{id}/approve",
+    summary: "Make a pending event live, or merge it into the live event that it matches",
+    access: "editor",
+    params: ById,
+    response: z.object({
+      event_id: Id.describe("The live event: another one, when it was merged"),
+      merged: z.array(Id).describe("The pending events that were merged into it"),
+    }),
+  }),
+  reject: endpoint({
+    method: "post",
+    path: "/editor/events/{id}/reject",
+    summary: "Turn a pending event down; its creator sees the reason",
+    access: "editor",
+    params: ById,
+    body: z.object({ reason: line("a reason", 300) }),
+    response: Done,
+  }),
+  merge: endpoint({
+    method: "post",
+    path: "/editor/events/{id}/merge",
+    summary: "Merge a pending event into a live one; favorites follow",
+    access: "editor",
+    params: ById,
+    body: z.object({ into: Id }),
+    response: Done,
+  }),
+};
