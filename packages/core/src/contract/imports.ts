@@ -1,1 +1,100 @@
-export const importEndpoints = {};
+import { z } from "zod";
+import { ById, Id, listOf, Timestamp } from "./common";
+import { endpoint } from "./endpoint";
+
+export const IMPORT_KINDS = ["venues", "events"] as const;
+export const ImportKind = z.enum(IMPORT_KINDS, "Choose venues or events.");
+export type ImportKind = z.infer<typeof ImportKind>;
+
+export const IMPORT_LIMITS = { megabytes: 100, rows: 500_000, listedProblems: 1000 };
+
+const RowMessage = z.object({
+  /** As a spreadsheet numbers it; in JSON or a calendar, the entry's place from 1. */
+  row: z.int(),
+  message: z.string(),
+});
+export type RowMessage = z.infer<typeof RowMessage>;
+
+const counts = {
+  created: z.int(),
+  /** Already there, and the file filled a blank. */
+  updated: z.int(),
+  /** Already there. */
+  skipped: z.int(),
+  refused: z.int(),
+  /** Venues that an import of events had to add. */
+  venues_created: z.int(),
+};
+
+export const ImportReport = z
+  .object({
+    /** Null for a dry run, and when nothing changed. */
+    id: Id.nullable(),
+    dry_run: z.boolean(),
+    ...counts,
+    /** The first refused rows. */
+    problems: z.array(RowMessage),
+    /** The first rows that loaded without a cell that could not be read. */
+    warnings: z.array(RowMessage),
+    /** The file's column that each field was read from. */
+    columns: z.record(z.string(), z.string()),
+    ignored_columns: z.array(z.string()),
+  })
+  .meta({ id: "ImportReport" });
+export type ImportReport = z.infer<typeof ImportReport>;
+
+export const PastImport = z
+  .object({
+    id: Id,
+    kind: ImportKind,
+    file_name: z.string(),
+    ...counts,
+    created_at: Timestamp,
+    undone_at: Timestamp.nullable(),
+  })
+  .meta({ id: "PastImport" });
+export type PastImport = z.infer<typeof PastImport>;
+
+export const UndoReport = z
+  .object({
+    /** Events and venues that left the catalog. */
+    removed: z.int(),
+    /** Those whose filled blanks were emptied again. */
+    restored: z.int(),
+    /** Those that stay, because tickets or other events depend on them. */
+    kept: z.int(),
+  })
+  .meta({ id: "UndoReport" });
+export type UndoReport = z.infer<typeof UndoReport>;
+
+export const importEndpoints = {
+  upload: endpoint({
+    method: "post",
+    path: "/editor/imports",
+    summary: "Load venues or events from a CSV, JSON or ICS file",
+    access: "editor",
+    query: z.object({
+      kind: ImportKind,
+      dry_run: z.stringbool().optional(),
+      map: z.string().max(2000).optional().describe("For example title=Show,venue=Room"),
+    }),
+    form: z.object({ file: z.file("Choose a file.") }),
+    maxBytes: (IMPORT_LIMITS.megabytes + 1) * 2 ** 20,
+    response: ImportReport,
+  }),
+  list: endpoint({
+    method: "get",
+    path: "/editor/imports",
+    summary: "The latest imports, newest first",
+    access: "editor",
+    response: listOf(PastImport),
+  }),
+  undo: endpoint({
+    method: "post",
+    path: "/editor/imports/{id}/undo",
+    summary: "Take back what an import added",
+    access: "editor",
+    params: ById,
+    response: UndoReport,
+  }),
+};
