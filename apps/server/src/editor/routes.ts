@@ -1,3 +1,25 @@
-import type { Route } from "../http/route";
+import { endpoints } from "@city-events/core";
+import { requireEvent } from "../catalog/read-service";
+import { route } from "../http/route";
+import { decide, suggest, waitingCorrections } from "./correction-service";
+import { countWaiting } from "./queries";
+import { hostedEvents, listedVenues, removeVenue, withdrawEvent } from "./service";
 
-export const editorRoutes: Route[] = [];
+const { editor } = endpoints;
+
+export const editorRoutes = [
+  route(editor.suggest, ({ ctx, viewer, body }) => suggest(ctx, viewer, body)),
+  route(editor.waiting, ({ ctx }) => countWaiting(ctx.db)),
+  route(editor.corrections, ({ ctx, query }) => waitingCorrections(ctx.db, query.cursor)),
+  route(editor.decideCorrection, ({ ctx, viewer, params, body }) =>
+    decide(ctx, viewer, params.id, body.status),
+  ),
+  route(editor.hosted, ({ ctx, viewer, query }) => hostedEvents(ctx, viewer, query.cursor)),
+  route(editor.venues, ({ ctx, viewer, query }) => listedVenues(ctx, viewer, query)),
+  route(editor.ticketLink, async ({ ctx, viewer, params }) => ({
+    ticket_url: (await requireEvent(ctx.db, params.id, viewer)).event.ticket_url,
+  })),
+  route(editor.cancelEvent, ({ ctx, params }) => withdrawEvent(ctx, params.id, "cancelled")),
+  route(editor.removeEvent, ({ ctx, params }) => withdrawEvent(ctx, params.id, "removed")),
+  route(editor.removeVenue, ({ ctx, viewer, params }) => removeVenue(ctx, viewer, params.id)),
+];

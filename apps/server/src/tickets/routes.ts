@@ -1,3 +1,15 @@
-import type { Route } from "../http/route";
+import { endpoints } from "@city-events/core";
+import { route } from "../http/route";
+import { admit, lookUp } from "./door-service";
+import { offerFor, ownOrder, ownOrders, placeOrder } from "./order-service";
 
-export const ticketRoutes: Route[] = [];
+const { tickets } = endpoints;
+
+export const ticketRoutes = [
+  route(tickets.offer, ({ ctx, viewer, params }) => offerFor(ctx, viewer, params.id)),
+  route(tickets.buy, ({ ctx, viewer, body }) => placeOrder(ctx, viewer, body)),
+  route(tickets.list, ({ ctx, viewer }) => ownOrders(ctx.db, viewer)),
+  route(tickets.order, ({ ctx, viewer, params }) => ownOrder(ctx.db, viewer, params.id)),
+  route(tickets.lookUp, ({ ctx, viewer, body }) => lookUp(ctx, viewer, body.code)),
+  route(tickets.admit, ({ ctx, viewer, body }) => admit(ctx, viewer, body.code, body.count)),
+];

@@ -1,0 +1,98 @@
+import {
+  cityDay,
+  readProposal,
+  type CorrectableField,
+  type EventFields,
+  type NewCorrection,
+} from "@city-events/core";
+import { catalogWrite, type Onlooker } from "../catalog/queries";
+import { requireEvent, requireVenue } from "../catalog/read-service";
+import { eventColumns } from "../catalog/rows";
+import { changeEvent } from "../catalog/write-service";
+import type { Context } from "../context";
+import type { Db } from "../platform/database/db";
+import type { EventRow } from "../platform/database/schema/catalog";
+import { againstRule, notFound } from "../platform/errors";
+import { awardPoints } from "../points/ledger";
+import { lockProfile } from "../profile/queries";
+import {
+  closeCorrection,
+  findCorrection,
+  pageOfCorrections,
+  replaceCorrection,
+} from "./correction-queries";
+
+const CORRECTIONS = { what: "corrections", most: 100, minutes: 24 * 60 };
+
+const asText = (value: string | Date | null) =>
+  value instanceof Date ? value.toISOString() : (value ?? "");
+
+/** A start that moves to another day, or past the end, takes the end along. */
+function changesFor(
+  event: EventRow,
+  { field, proposed }: { field: CorrectableField; proposed: string },
+): Partial<EventFields> {
+  const value = readProposal(field, proposed).data;
+  const { starts_at: start, ends_at: end } = event;
+  const leavesEnd =
+    field === "starts_at" &&
+    value instanceof Date &&
+    end &&
+    (value >= end || cityDay(value) !== cityDay(start));
+  return { [field]: value, ...(leavesEnd && { ends_at: new Date(+end + (+value - +start)) }) };
+}
+
+export async function suggest(ctx: Context, who: Onlooker, request: NewCorrection) {
+  const { event_id, field } = request;
+  const { event } = await requireEvent(ctx.db, event_id, who);
+  const corrected = eventColumns({ ...event, ...changesFor(event, request) });
+  if (field === "venue_id" && (await requireVenue(ctx.db, corrected[field], who)).status !== "live")
+    throw againstRule("not_live", "That venue is not listed.");
+  if (event.status !== "live") throw againstRule("not_live", "This event takes no corrections.");
+  const proposed = asText(corrected[field]);
+  if (proposed === asText(event[field]))
+    throw againstRule("unchanged", "That is what the event already says.");
+
+  await ctx.limit(CORRECTIONS, who.id);
+  const correction = { event_id, field, proposed, user_id: who.id, created_at: ctx.now() };
+  return ctx.db.transaction(async (tx) => {
+    await lockProfile(tx, who.id);
+    return replaceCorrection(tx, correction);
+  });
+}
+
+export async function waitingCorrections(db: Db, cursor?: string) {
+  const page = await pageOfCorrections(db, cursor);
+  const items = page.items.map(({ event, venue_name, proposed_venue_name, ...correction }) => ({
+    ...correction,
+    event: { id: event.id, title: event.title },
+    current: correction.field === "venue_id" ? venue_name : asText(event[correction.field]),
+    proposed: proposed_venue_name ?? correction.proposed,
+  }));
+  return { ...page, items };
+}
+
+/** Deciding the same way again changes nothing. */
+export function decide(
+  ctx: Context,
+  editor: Onlooker,
+  id: string,
+  status: "accepted" | "rejected",
+) {
+  return catalogWrite(ctx.db, async (tx) => {
+    const correction = await findCorrection(tx, id);
+    if (!correction) throw notFound("correction");
+    if (correction.status === status) return { id, status };
+    const { user_id, event_id } = correction;
+    await lockProfile(tx, user_id);
+    if (!(await closeCorrection(tx, id, status)))
+      throw againstRule("already_decided", "That correction is no longer waiting.");
+    if (status === "rejected") return { id, status };
+
+    const { event } = await requireEvent(tx, event_id, editor);
+    await changeEvent(tx, editor, event_id, changesFor(event, correction));
+    if (user_id !== editor.id)
+      await awardPoints(tx, { user_id, reason: "correction_accepted", ref_id: id, at: ctx.now() });
+    return { id, status };
+  });
+}

@@ -1,0 +1,28 @@
+import { hasEnded, type Order, type TicketAtDoor } from "@city-events/core";
+import type { Viewer } from "../auth/viewers";
+import { againstRule, notFound } from "../platform/errors";
+import type { Platform } from "../platform/platform";
+import { toOrder } from "./order-service";
+import { admitOn, findTicket } from "./queries";
+
+function whyBarred(order: Order, now: Date): string | null {
+  if (order.status !== "paid") return "This ticket was refunded.";
+  if (hasEnded(order.event, now)) return "This ticket's event has ended.";
+  return order.admitted < order.qty ? null : "Everyone on this ticket is already in.";
+}
+
+export async function lookUp(ctx: Platform, editor: Viewer, code: string): Promise<TicketAtDoor> {
+  const found = await findTicket(ctx.db, code);
+  if (!found) throw notFound("ticket");
+  const order = toOrder(found, editor);
+  return { order, holder: found.holder, barred: whyBarred(order, ctx.now()) };
+}
+
+export async function admit(ctx: Platform, editor: Viewer, code: string, count: number) {
+  const before = await lookUp(ctx, editor, code);
+  const gotIn = !before.barred && (await admitOn(ctx.db, code, count));
+  const ticket = await lookUp(ctx, editor, code);
+  if (gotIn) return ticket;
+  const room = ticket.order.qty - ticket.order.admitted;
+  throw againstRule("not_admitted", ticket.barred ?? `This ticket admits only ${room} more.`);
+}

@@ -1,0 +1,80 @@
+import type { PaymentCard } from "@city-events/core";
+import type { Context } from "../context";
+import type { OrderRow } from "../platform/database/schema/tickets";
+import { Outcome, type PaymentGateway } from "./gateway-contract";
+import { claimDueOrders, failIfPending, updateOrder } from "./queries";
+import { recordPayment } from "./seats-service";
+
+/** Less than the app waits for an answer. */
+const GATEWAY_WAIT_MS = 15_000;
+const ASKED_AT_ONCE = 20;
+const NEVER_ARRIVED = "The payment did not go through in time. You were not charged.";
+
+/** A gateway's words may quote the card. */
+const withoutCardNumbers = (text: string) => text.replace(/\d(?:[ -]?\d){11,}/g, "[card]");
+
+/**
+ * Waits a while for work with the gateway, which then goes on alone. Whatever becomes of it, the
+ * order's `ask_at` brings it back.
+ */
+function attempt(ctx: Context, order: OrderRow, work: () => Promise<void>): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, GATEWAY_WAIT_MS).unref();
+    void work()
+      .catch((error: unknown) => {
+        // Only the kind of error is logged: its message may quote any part of the request.
+        const kind = error instanceof Error ? error.name : typeof error;
+        ctx.log.warn({ order: order.id, status: order.status, kind }, "order left unsettled");
+      })
+      .finally(() => {
+        clearTimeout(timer);
+        resolve();
+      });
+  });
+}
+
+async function record(ctx: Context, order: OrderRow, answer: Outcome): Promise<void> {
+  const outcome = Outcome.parse(answer);
+  if (outcome.status === "paid") await recordPayment(ctx, order, outcome.payment_ref);
+  if (outcome.status === "failed")
+    await failIfPending(ctx.db, order.id, withoutCardNumbers(outcome.message));
+}
+
+/** Only the request that created the order calls this, and nothing keeps the card. */
+export function chargeOrder(
+  ctx: Context,
+  gateway: PaymentGateway,
+  order: OrderRow,
+  details: { card: PaymentCard; description: string },
+) {
+  const { id: order_id, amount_cents } = order;
+  return attempt(ctx, order, async () =>
+    record(
+      ctx,
+      order,
+      await gateway.charge({ order_id, amount_cents, currency: "USD", ...details }),
+    ),
+  );
+}
+
+async function askAbout(ctx: Context, gateway: PaymentGateway, order: OrderRow): Promise<void> {
+  const { id, payment_ref, amount_cents } = order;
+  if (payment_ref !== null) {
+    await gateway.refund({ order_id: id, payment_ref, amount_cents });
+    return updateOrder(ctx.db, id, { ask_at: null });
+  }
+  const outcome = await gateway.lookup(id);
+  if (outcome !== null) return record(ctx, order, outcome);
+  // Until the hold ends, the charge may still be on its way to the gateway.
+  if (order.held_until <= ctx.now()) await failIfPending(ctx.db, id, NEVER_ARRIVED);
+}
+
+/** Asks the gateway what became of pending orders, and sends the refunds that are owed. */
+export async function settleOrders(ctx: Context, stopping?: AbortSignal): Promise<void> {
+  const gateway = ctx.payments;
+  while (gateway && !stopping?.aborted) {
+    const due = await claimDueOrders(ctx.db, ctx.now(), !!gateway.test, ASKED_AT_ONCE);
+    if (due.length === 0) return;
+    await Promise.all(due.map((order) => attempt(ctx, order, () => askAbout(ctx, gateway, order))));
+  }
+}

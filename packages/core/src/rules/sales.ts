@@ -1,0 +1,25 @@
+import type { EventCard } from "../contract/cards";
+import { millis, MINUTE, type Instant } from "./zoned-time";
+
+export const MOST_TICKETS = 10;
+export const SEAT_HOLD = 10 * MINUTE;
+
+type OnSale = Pick<EventCard, "is_hosted" | "status"> & { starts_at: Instant };
+
+/** Why an event sells no tickets, whatever its seats. */
+export function whyNotOnSale(event: OnSale, now: Instant) {
+  if (!event.is_hosted)
+    return { code: "not_hosted", message: "We sell tickets only for events that we host." };
+  if (event.status !== "live") return { code: "called_off", message: "This event is not on." };
+  if (millis(event.starts_at) <= millis(now))
+    return { code: "started", message: "Sales closed when this event started." };
+  return null;
+}
+
+/** `seatsLeft` is null where there is no limit. */
+export function whyTooMany(qty: number, seatsLeft: number | null) {
+  if (seatsLeft === null || qty <= seatsLeft) return null;
+  return seatsLeft > 0
+    ? { code: "too_few_seats", message: `Only ${seatsLeft} left` }
+    : { code: "sold_out", message: "Sold out" };
+}
