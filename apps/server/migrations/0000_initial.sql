@@ -140,12 +140,35 @@ CREATE TABLE "used_nonces" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "check_ins" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"event_id" uuid,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"meters" integer NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"valid" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "corrections" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"field" text NOT NULL,
+	"proposed" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "point_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"reason" text NOT NULL,
 	"amount" integer NOT NULL,
 	"ref_id" uuid NOT NULL,
+	"turn" integer DEFAULT 0 NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -191,6 +214,24 @@ CREATE TABLE "rate_counts" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"event_id" uuid NOT NULL,
+	"qty" integer NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"status" text NOT NULL,
+	"payment_ref" text,
+	"ticket_code" text,
+	"admitted" integer DEFAULT 0 NOT NULL,
+	"reason" text,
+	"is_test" boolean NOT NULL,
+	"held_until" timestamp (3) with time zone NOT NULL,
+	"ask_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "orders_ticket_code_unique" UNIQUE("ticket_code")
+);
+--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_created_by_profiles_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -207,12 +248,19 @@ ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_profiles_id_fk" FOREIGN KE
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_hash_sessions_token_hash_fk" FOREIGN KEY ("session_hash") REFERENCES "public"."sessions"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "taste_answers" ADD CONSTRAINT "taste_answers_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "corrections" ADD CONSTRAINT "corrections_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "corrections" ADD CONSTRAINT "corrections_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "point_entries" ADD CONSTRAINT "point_entries_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_writes" ADD CONSTRAINT "applied_writes_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "collection_items" ADD CONSTRAINT "collection_items_collection_id_collections_id_fk" FOREIGN KEY ("collection_id") REFERENCES "public"."collections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "collection_items" ADD CONSTRAINT "collection_items_favorite_id_favorites_id_fk" FOREIGN KEY ("favorite_id") REFERENCES "public"."favorites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "collections" ADD CONSTRAINT "collections_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favorites" ADD CONSTRAINT "favorites_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "events_revision_index" ON "events" USING btree ("revision");--> statement-breakpoint
 CREATE INDEX "events_venue_id_starts_at_index" ON "events" USING btree ("venue_id","starts_at");--> statement-breakpoint
 CREATE INDEX "events_starts_at_index" ON "events" USING btree ("starts_at");--> statement-breakpoint
@@ -231,8 +279,18 @@ CREATE INDEX "devices_session_hash_index" ON "devices" USING btree ("session_has
 CREATE INDEX "profiles_handle_index" ON "profiles" USING btree ("handle" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_requests_email_index" ON "sign_in_requests" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "check_ins_user_id_at_index" ON "check_ins" USING btree ("user_id","at");--> statement-breakpoint
+CREATE INDEX "check_ins_at_id_index" ON "check_ins" USING btree ("at","id");--> statement-breakpoint
+CREATE INDEX "check_ins_venue_id_index" ON "check_ins" USING btree ("venue_id");--> statement-breakpoint
+CREATE INDEX "check_ins_event_id_index" ON "check_ins" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "corrections_event_id_index" ON "corrections" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "corrections_user_id_index" ON "corrections" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "corrections_created_at_id_index" ON "corrections" USING btree ("created_at","id") WHERE "corrections"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "point_entries_user_id_at_index" ON "point_entries" USING btree ("user_id","at");--> statement-breakpoint
-CREATE UNIQUE INDEX "point_entries_reason_ref_id_index" ON "point_entries" USING btree ("reason","ref_id") WHERE "point_entries"."amount" > 0;--> statement-breakpoint
+CREATE UNIQUE INDEX "point_entries_reason_ref_id_turn_index" ON "point_entries" USING btree ("reason","ref_id","turn");--> statement-breakpoint
 CREATE INDEX "collection_items_collection_id_index" ON "collection_items" USING btree ("collection_id");--> statement-breakpoint
 CREATE INDEX "collections_user_id_index" ON "collections" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "favorites_user_id_serial_index" ON "favorites" USING btree ("user_id","serial");
+CREATE INDEX "favorites_user_id_serial_index" ON "favorites" USING btree ("user_id","serial");--> statement-breakpoint
+CREATE INDEX "orders_user_id_created_at_index" ON "orders" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "orders_event_id_status_index" ON "orders" USING btree ("event_id","status");--> statement-breakpoint
+CREATE INDEX "orders_ask_at_index" ON "orders" USING btree ("ask_at") WHERE "orders"."ask_at" is not null;
