@@ -3,6 +3,7 @@ import { findChromium } from "./e2e/support/chromium";
 
 export default defineConfig({
   testDir: "e2e",
+  testMatch: "*.spec.ts",
   globalSetup: "./e2e/support/build-app.ts",
   forbidOnly: !!process.env.CI,
   workers: 2,

@@ -108,7 +108,11 @@ export class SavedSync {
       if (!isRefusal(error)) throw error;
       this.settle(this.confirmed);
       this.wantsRead = true;
-      if (this.scope.active) this.warn(`A change to Saved was undone. ${error.message}`);
+      const wasGoneAlready =
+        error.status === 404 && ["unsave", "remove-collection"].includes(write.kind);
+      if (this.scope.active && !wasGoneAlready) {
+        this.warn(`A change to Saved was undone. ${error.message}`);
+      }
     }
   }
 
