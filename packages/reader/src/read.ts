@@ -24,7 +24,7 @@ async function evidenceOf(
   source: ReaderInput,
   input: number,
   options: ReadOptions,
-): Promise<Evidence> {
+): Promise<Evidence[]> {
   const format = "bytes" in source && imageFormat(source.bytes);
   if (format) {
     if (source.bytes.length > LIMITS.imageBytes) {
@@ -40,14 +40,14 @@ async function evidenceOf(
   if (!text.trim()) throw new UnreadableInput("empty", "This is empty.");
   const url = "url" in source ? source.url : undefined;
   const document = readDocument(text, { input, url, now: options.now, zone: options.zone });
-  if (document) return document;
+  if (document) return [document];
   if (text.length > LIMITS.textCharacters) {
     throw new UnreadableInput(
       "too_large",
       `This text is longer than ${LIMITS.textCharacters.toLocaleString("en-US")} characters.`,
     );
   }
-  return { input, stated: [], lines: linesOf(text) };
+  return [{ input, stated: [], lines: linesOf(text) }];
 }
 
 /** Reads one share. An input that cannot be read is reported, and the others are still read. */
@@ -64,7 +64,7 @@ export async function read(inputs: ReaderInput[], options: ReadOptions): Promise
   let reading: Reading | undefined;
   for (const [input, source] of inputs.entries()) {
     try {
-      evidence.push(await evidenceOf(source, input, options));
+      evidence.push(...(await evidenceOf(source, input, options)));
     } catch (error) {
       if (!(error instanceof UnreadableInput)) throw error;
       problems.push({ input, code: error.code, message: error.message });
@@ -76,6 +76,6 @@ export async function read(inputs: ReaderInput[], options: ReadOptions): Promise
 
 /** Loads the OCR models ahead of the first image. */
 export async function warmUp(): Promise<void> {
-  const { loadModels } = await import("./image");
-  await loadModels();
+  const { loadEverything } = await import("./image");
+  await loadEverything();
 }

@@ -102,6 +102,10 @@ export interface Line {
   score?: number;
   /** The lettering's red, green and blue. */
   ink?: [number, number, number];
+  /** The height of its letters, when `box` holds several printed lines. */
+  letterHeight?: number;
+  /** The share of its words that a dictionary has. */
+  spelled?: number;
   /** Where it is in the image, before `box` was levelled. */
   region?: Region;
   /** A page's own heading. */
@@ -134,7 +138,9 @@ export interface Evidence {
   /** When a caption was posted: "this Friday" counts from there. */
   postedAt?: Date;
   imageUrl?: string;
-  image?: { width: number; height: number; qrLinks: string[]; poster: ImagePoster };
+  /** The words under a picture in a screenshot, which are about that picture. */
+  isCaption?: boolean;
+  image?: { width: number; height: number; qrLinks: string[]; poster: ImagePoster | null };
 }
 
 /** Thrown by a source for one input; the other inputs are still read. */

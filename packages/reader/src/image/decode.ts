@@ -9,9 +9,10 @@ const LONGEST_SIDE = 2000;
 const TALL_WIDTH = 900;
 const TALLEST = 16_000;
 
-function checkPixels(width: number, height: number) {
-  if (width * height <= LIMITS.imagePixels) return;
-  const most = LIMITS.imagePixels / 1e6;
+function checkPixels(width: number, height: number, isDecodedWhole: boolean) {
+  const limit = isDecodedWhole ? LIMITS.wholeImagePixels : LIMITS.imagePixels;
+  if (width * height <= limit) return;
+  const most = limit / 1e6;
   throw new UnreadableInput("too_large", `This image is larger than ${most} megapixels.`);
 }
 
@@ -21,7 +22,7 @@ async function openHeic(bytes: Uint8Array): Promise<Sharp> {
   try {
     const [first] = images;
     if (!first) throw new Error("No image in the file");
-    checkPixels(first.width, first.height);
+    checkPixels(first.width, first.height, true);
     const { data, width, height } = await first.decode();
     return sharp(data, { raw: { width, height, channels: 4 } });
   } finally {
@@ -48,9 +49,9 @@ async function open(bytes: Uint8Array, format: ImageFormat): Promise<Raster> {
     format === "heic"
       ? await openHeic(bytes)
       : sharp(bytes, { limitInputPixels: false, failOn: "error" });
-  const { autoOrient, hasAlpha } = await image.metadata();
+  const { autoOrient, hasAlpha, isProgressive } = await image.metadata();
   const { width, height } = autoOrient;
-  checkPixels(width, height);
+  checkPixels(width, height, isProgressive || format === "avif" || format === "gif");
   const scale = Math.min(
     1,
     Math.max(

@@ -6,6 +6,7 @@ const TEXT_PIXEL = 0.3;
 const TEXT_BOX = 0.5;
 /** The model marks the core of each line. This grows it back. */
 const UNCLIP = 1.6;
+const PAD = 1;
 const STRIDE = 32;
 /** ImageNet's, in the order of the planes. */
 const MEAN = [0.485, 0.456, 0.406];
@@ -85,7 +86,11 @@ export async function detect(image: Raster, scale: number): Promise<Box[]> {
     if (Math.min(core.width, core.height) < 2 * scaleY) continue;
     const [long, high] = [core.width + scaleX, core.height + scaleY];
     const margin = (UNCLIP * long * high) / (long + high);
-    boxes.push({ ...core, width: core.width + margin, height: core.height + margin });
+    boxes.push({
+      ...core,
+      width: core.width + margin * (long > high ? PAD : 1),
+      height: core.height + margin,
+    });
   }
   return boxes;
 }

@@ -1,77 +1,83 @@
 import type { Box } from "../boxes";
+import { cutOut, inkOf, STRIP_HEIGHT } from "./cut-out";
 import { infer, loadModels } from "./models";
 import type { Raster } from "./raster";
 
+export interface Glyph {
+  character: string;
+  likelihood: number;
+  /** The runner-up, when it had a chance. */
+  other?: string;
+  /** How likely the model thought a space in front of it. */
+  space: number;
+  /** The widest blank in front of it, in pixels of the strip. */
+  gap: number;
+}
+
 export interface ReadLine {
-  text: string;
+  glyphs: Glyph[];
   box: Box;
   score: number;
+  ink: [number, number, number];
 }
 
-const HEIGHT = 48;
+/** The model gives one step for this many columns. */
+const STEP = 8;
 const NARROWEST = 32;
 const WIDEST = 1600;
-/** The model was trained on Chinese, and is shy of spaces. */
-const SPACE_LIKELIHOOD = 0.05;
+const STRETCH = 0.85;
+const HAS_A_CHANCE = 0.02;
 const LATIN = /^[!-~¡¿£€°·•À-ÿ–—‘’“”（），：！？]$/;
-
-/** The box's pixels, levelled and scaled to the model's height, as BGR planes from -1 to 1. */
-function cutOut({ data, width, height }: Raster, box: Box, columns: number): Float32Array {
-  const planes = new Float32Array(3 * HEIGHT * columns).fill(-1);
-  const [cos, sin] = [Math.cos(box.angle), Math.sin(box.angle)];
-  // Large lettering is sampled several times a pixel, so that texture does not alias.
-  const samples = Math.min(3, Math.ceil(box.height / HEIGHT / 1.5));
-  const weight = 1 / (127.5 * samples * samples);
-  for (let row = 0; row < HEIGHT * samples; row++) {
-    const v = ((row + 0.5) / (HEIGHT * samples) - 0.5) * box.height;
-    for (let column = 0; column < columns * samples; column++) {
-      const u = ((column + 0.5) / (columns * samples) - 0.5) * box.width;
-      const x = Math.max(0, Math.min(width - 1.001, box.x + u * cos - v * sin - 0.5));
-      const y = Math.max(0, Math.min(height - 1.001, box.y + u * sin + v * cos - 0.5));
-      const [right, down] = [x % 1, y % 1];
-      const above = (Math.floor(y) * width + Math.floor(x)) * 3;
-      const below = above + width * 3;
-      const target = Math.floor(row / samples) * columns + Math.floor(column / samples);
-      for (let channel = 0; channel < 3; channel++) {
-        const upper =
-          (data[above + channel] ?? 0) * (1 - right) + (data[above + 3 + channel] ?? 0) * right;
-        const lower =
-          (data[below + channel] ?? 0) * (1 - right) + (data[below + 3 + channel] ?? 0) * right;
-        const at = (2 - channel) * HEIGHT * columns + target;
-        planes[at] = (planes[at] ?? 0) + (upper * (1 - down) + lower * down) * weight;
-      }
-    }
-  }
-  return planes;
-}
 
 let latinClasses: number[] | undefined;
 
-function decodeSteps(likelihoods: Float32Array, alphabet: string[]) {
-  latinClasses ??= alphabet.flatMap((character, index) => (LATIN.test(character) ? [index] : []));
-  let [text, sum, count, previous, space] = ["", 0, 0, 0, 0];
-  for (let offset = 0; offset < likelihoods.length; offset += alphabet.length) {
-    const step = likelihoods.subarray(offset, offset + alphabet.length);
-    const spaceHere = step.at(-1) ?? 0;
-    let [best, most] = [0, Math.max(step[0] ?? 0, spaceHere)];
-    for (const index of latinClasses) {
-      if ((step[index] ?? 0) > most) [best, most] = [index, step[index] ?? 0];
-    }
-    if (best !== 0 && best !== previous) {
-      text += (text && space >= SPACE_LIKELIHOOD ? " " : "") + alphabet[best];
-      sum += most;
-      count++;
-      space = 0;
-    } else space = Math.max(space, spaceHere);
-    previous = best;
+function widestBlank(inked: boolean[], from: number, to: number): number {
+  let [widest, run] = [0, 0];
+  for (let x = from; x < to; x++) {
+    run = inked[x] ? 0 : run + 1;
+    widest = Math.max(widest, run);
   }
-  return { text, score: count ? sum / count : 0 };
+  return widest;
 }
 
-export async function recognize(image: Raster, box: Box): Promise<ReadLine> {
+/** The likeliest Latin character at each step, without the blanks and repeats between them. */
+function decodeSteps(likelihoods: Float32Array, alphabet: string[], inked: boolean[]): Glyph[] {
+  latinClasses ??= alphabet.flatMap((character, index) => (LATIN.test(character) ? [index] : []));
+  const glyphs: Glyph[] = [];
+  let [previous, space, previousColumn] = [0, 0, 0];
+  for (let offset = 0; offset < likelihoods.length; offset += alphabet.length) {
+    const of = (index: number) => likelihoods[offset + index] ?? 0;
+    const spaceHere = of(alphabet.length - 1);
+    const contenders = of(0) > 0.5 ? [] : latinClasses.filter((index) => of(index) > HAS_A_CHANCE);
+    const [best = 0, second] = contenders.sort((a, b) => of(b) - of(a));
+    const current = of(best) > Math.max(of(0), spaceHere) ? best : 0;
+    const column = (offset / alphabet.length + 0.5) * STEP;
+    if (current !== 0 && current !== previous) {
+      const gap = widestBlank(inked, previousColumn, column);
+      const character = alphabet[current] ?? "";
+      glyphs.push({
+        character,
+        likelihood: of(current),
+        other: second ? alphabet[second] : undefined,
+        space,
+        gap,
+      });
+      [space, previousColumn] = [0, column];
+    } else space = Math.max(space, spaceHere);
+    previous = current;
+  }
+  return glyphs;
+}
+
+/** `stretch` widens or narrows the lettering before it is read. */
+export async function recognize(image: Raster, box: Box, stretch = STRETCH): Promise<ReadLine> {
   const { recognizer, alphabet } = await loadModels();
-  const natural = Math.round((HEIGHT * box.width) / box.height / 8) * 8;
-  const columns = Math.max(NARROWEST, Math.min(WIDEST, natural));
-  const likelihoods = await infer(recognizer, cutOut(image, box, columns), columns, HEIGHT);
-  return { ...decodeSteps(likelihoods, alphabet), box };
+  const natural = Math.round((stretch * STRIP_HEIGHT * box.width) / box.height / STEP) * STEP;
+  const strip = cutOut(image, box, Math.max(NARROWEST, Math.min(WIDEST, natural)));
+  const { ink, inked } = inkOf(strip);
+  const likelihoods = await infer(recognizer, strip.planes, strip.columns, STRIP_HEIGHT);
+  const glyphs = decodeSteps(likelihoods, alphabet, inked);
+  const score =
+    glyphs.reduce((sum, { likelihood }) => sum + likelihood, 0) / Math.max(1, glyphs.length);
+  return { glyphs, box, score, ink };
 }

@@ -1,3 +1,4 @@
+import { addDays } from "@city-events/core";
 import { matchVenue } from "../known-venues";
 import type { EventCandidate, Field, KnownVenue } from "../types";
 import { classify } from "../words/topics";
@@ -23,6 +24,9 @@ export function toCandidate(draft: Draft, venues: KnownVenue[]): EventCandidate 
   const title = toField(draft.title, TITLE_FILLED_FROM);
   const [date, start] = [toField(draft.date), toField(draft.start)];
   const [venue, address] = [toField(draft.venue_name), toField(draft.address)];
+  const [lastDay, end] = [chosen(draft.date)?.until, chosen(draft.start)?.until];
+  const endsOvernight =
+    date.value && start.value && end && end < start.value && lastDay === addDays(date.value, 1);
   const isGuess = venue.confidence < 0.5;
   const known =
     matchVenue({ name: venue.value, address: address.value }, venues) ??
@@ -32,7 +36,7 @@ export function toCandidate(draft: Draft, venues: KnownVenue[]): EventCandidate 
     date,
     start,
     end: untilField(draft.start, start),
-    end_date: untilField(draft.date, date),
+    end_date: untilField(endsOvernight ? [] : draft.date, date),
     venue_name: known
       ? {
           ...venue,

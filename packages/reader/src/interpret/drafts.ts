@@ -4,6 +4,7 @@ import type { Context } from "./context";
 import type { Passage } from "./passages";
 import { choosePrice, chooseTicketLink } from "./tickets";
 import { titlesInText } from "./title-in-text";
+import { titlesOnFlyer } from "./title-on-flyer";
 import { chooseWhen } from "./when";
 import { chooseAddress, chooseVenue } from "./where";
 
@@ -50,7 +51,7 @@ export function draftFrom(passages: Passage[], context: Context): Draft {
   const venues = chooseVenue(passages, context);
   return {
     ...chooseWhen(passages, context),
-    title: titlesInText(passages, chosen(venues)),
+    title: (passages[0]?.placed ? titlesOnFlyer : titlesInText)(passages, chosen(venues)),
     venue_name: venues,
     address: chooseAddress(passages),
     price_text: choosePrice(passages),

@@ -1,7 +1,7 @@
 import { addDays, fold } from "@city-events/core";
 import { daysBetween } from "../words/resolve-date";
 import { cuedVenues } from "../words/venue-names";
-import { chosen } from "./choices";
+import { chosen, shifted } from "./choices";
 import type { Context } from "./context";
 import { type Draft, draftFrom, FIELDS, filledFrom } from "./drafts";
 import { hasName, type Passage } from "./passages";
@@ -9,7 +9,10 @@ import { sectionsOf } from "./sections";
 
 /** A calendar that is shared part-way through began no longer ago than this. */
 const CALENDAR_DAYS = 45;
-const ROW_TITLE_FROM = 0;
+const ROW_TITLE_FROM = -1;
+/** A number such as 2.6 is surely a date when it stands among others. */
+const ONE_OF_A_COLUMN = 2;
+const NAMED_FROM = 1;
 
 const venueAfterName = ({ phrases }: Passage) =>
   phrases.flatMap(({ text }) => cuedVenues(text)).find(({ cue, from }) => cue === "at" && from > 2);
@@ -62,11 +65,17 @@ export function draftsFrom(passages: Passage[], context: Context): Draft[] {
   const sections = sectionsOf(passages);
   if (!sections) return eventsOfDay(passages, context, false);
   const rowContext = contextOfRows(sections.rows, context);
-  const rows = sections.rows.flatMap((row) => eventsOfDay(row, rowContext, true));
+  const rows = sections.rows
+    .flatMap((row) => eventsOfDay(row, rowContext, true))
+    .map((row) => ({ ...row, date: shifted(row.date, ONE_OF_A_COLUMN) }));
   const titled = rows.filter(({ title }) => chosen(title, ROW_TITLE_FROM));
   const isTour = rows.every(({ venue_name, address }) => chosen(venue_name) ?? chosen(address));
   if (titled.length < 2 && !isTour) return [draftFrom(passages, context)];
-  const shared = draftFrom(sections.shared, context);
+  const placed = rows.filter(({ venue_name }) => chosen(venue_name, NAMED_FROM));
+  // A venue that only one row names was meant for all of them, though less surely.
+  const lone = placed.length === 1 ? shifted(placed[0]?.venue_name ?? [], -1.5) : [];
+  const common = draftFrom(sections.shared, context);
+  const shared = { ...common, venue_name: [...common.venue_name, ...lone] };
   const inherited = FIELDS.filter(
     (field) => field !== "date" && (field !== "title" || titled.length < 2),
   );

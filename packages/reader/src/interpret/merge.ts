@@ -63,8 +63,13 @@ function eventTest(drafts: Draft[]): (draft: Draft) => boolean {
     !!chosen(draft.date, 0) ||
     (!!chosen(draft.date) && !!(chosen(draft.start) ?? chosen(draft.venue_name)));
   if (drafts.some(isDated)) return (draft) => isDated(draft) || draft.isStated;
+  const hasHours = ({ date }: Draft) => date.some(({ score }) => score < -2);
   return (draft) =>
-    draft.isStated || (!!chosen(draft.start) && !!chosen(draft.title) && draft.isTyped);
+    draft.isStated ||
+    (!!chosen(draft.start) &&
+      !!chosen(draft.title) &&
+      !hasHours(draft) &&
+      (draft.isTyped || !!(chosen(draft.venue_name) ?? chosen(draft.price_text))));
 }
 
 /** The events of a whole share, given each input's drafts. Drafts of one input never merge. */

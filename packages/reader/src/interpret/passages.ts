@@ -1,5 +1,6 @@
 import { type Box, gapBetween } from "../boxes";
 import type { Line, Origin } from "../types";
+import { complete, joinPieces, pieceOf } from "../words/date-pieces";
 import { labelAlone, type Phrase, phrasesOf } from "../words/phrases";
 import { type Scan, scan } from "../words/scan";
 import { letterCount, tidy } from "../words/spans";
@@ -15,6 +16,7 @@ export interface Passage extends Scan, Omit<Line, "text" | "box"> {
 }
 
 const MOST_LINES = 600;
+const LONGEST_PIECE = 40;
 const LONGEST_LINE = 400;
 const SENTENCE = new RegExp(
   `.{1,${LONGEST_LINE}}(?:[.!?] |$)|.{1,${LONGEST_LINE}} |.{1,${LONGEST_LINE}}`,
@@ -48,9 +50,23 @@ function scansOf(line: Line): Scan[] {
   });
 }
 
+/** Typed dates are sometimes stacked too, a word to a line. */
+function unstacked(lines: Line[]): Line[] {
+  const joined: Line[] = [];
+  for (const line of lines) {
+    const last = joined.at(-1);
+    const piece = last && !line.box && line.text.length < LONGEST_PIECE && pieceOf(tidy(line.text));
+    const before = piece && last.text.length < LONGEST_PIECE && pieceOf(tidy(last.text));
+    if (before && complete(before, piece, true))
+      last.text = joinPieces(tidy(last.text), tidy(line.text));
+    else joined.push({ ...line });
+  }
+  return joined;
+}
+
 export function toPassages(lines: Line[], source: Pick<Origin, "input" | "from">): Passage[] {
   let row = 0;
-  const passages = lines.slice(0, MOST_LINES).flatMap((line) => {
+  const passages = unstacked(lines.slice(0, MOST_LINES)).flatMap((line) => {
     const scans = scansOf(line);
     if (scans.length === 0) row += 0.8;
     return scans.map((scanned) => ({

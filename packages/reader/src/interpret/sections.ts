@@ -18,6 +18,18 @@ const median = (values: number[]) =>
 const keyOf = ({ month, day, weekday, daysAhead }: DateMention) =>
   day ? `${month}/${day}` : `${weekday ?? `+${daysAhead}`}`;
 
+/** Whether the dates run forward, within a year, read either month first or day first. */
+function isInOrder(dates: DateMention[]): boolean {
+  const runsForward = (days: number[]) =>
+    days.slice(1).reduce((span, day, index) => span + ((day - (days[index] ?? 0) + 372) % 372), 0) <
+    (days.length > 3 ? 500 : 120);
+  const daysOf = (swap: boolean) =>
+    dates.map(({ month = 0, day = 0, swappable }) =>
+      swap && swappable ? day * 31 + month : month * 31 + day,
+    );
+  return runsForward(daysOf(false)) || runsForward(daysOf(true));
+}
+
 /** The lines whose dates each start a row: the largest family of dates printed alike. */
 function anchorsIn(passages: Passage[]): Passage[] {
   const dated = passages.flatMap((passage) => {
@@ -42,7 +54,9 @@ function anchorsIn(passages: Passage[]): Passage[] {
     ({ date }, index) =>
       !(index === 0 && date.until && family.length > 2 && !family[1]?.date.until),
   );
-  return new Set(rows.map(({ date }) => keyOf(date))).size > 1
+  const isPriceList =
+    rows.every(({ date }) => date.form === "dotted") && !isInOrder(rows.map(({ date }) => date));
+  return !isPriceList && new Set(rows.map(({ date }) => keyOf(date))).size > 1
     ? rows.map(({ passage }) => passage)
     : [];
 }

@@ -4,7 +4,8 @@ import { CHATTER, countIn, EVENT_WORDS, shareIn, SMALL_PRINT } from "../words/li
 import type { Phrase } from "../words/phrases";
 import { letterCount, wordsOf } from "../words/spans";
 import { titleNames } from "../words/title-names";
-import { topicsIn } from "@city-events/core";
+import { cuedVenues } from "../words/venue-names";
+import { fold, topicsIn } from "@city-events/core";
 import { type Choice, weigh } from "./choices";
 import type { Passage } from "./passages";
 import type { VenueChoice } from "./where";
@@ -30,18 +31,22 @@ const WEIGHTS = {
   smallPrint: -5,
   support: -3,
   question: -1.5,
-  area: -4,
+  placeOrTime: -4,
   oneLowercaseWord: -1,
   extraWords: -0.4,
 };
 
-const SUPPORT =
-  /^(?:w\/|with|feat|ft|featuring|con|hosted by|presented by|music by|sounds by|by|plus)\b|\bpresent(?:s|a|an)?$|^@/i;
+const PAST = /^(?:last|this|next) \w+$/i;
+export const SUPPORT =
+  /^\(.*\)$|^(?:w\/|with|feat|ft|featuring|con|hosted by|presented by|music by|sounds by|by|plus)\b|\bpresent(?:s|a|an)?\W*$|^@/i;
 
 /** The phrase with the chosen venue's words taken out, which may leave a part on either side. */
 export function apartFromVenue(phrase: Phrase, venue: VenueChoice | undefined): string[] {
-  if (venue?.phrase !== phrase) return [phrase.text];
-  const parts = [phrase.text.slice(0, venue.span.from), phrase.text.slice(venue.span.to)];
+  const again =
+    venue && cuedVenues(phrase.text).find(({ name }) => fold(name) === fold(venue.value));
+  const span = venue?.phrase === phrase ? venue.span : again;
+  if (!span) return [phrase.text];
+  const parts = [phrase.text.slice(0, span.from), phrase.text.slice(span.to)];
   return parts.map((part) => part.trim()).filter(Boolean);
 }
 
@@ -88,7 +93,7 @@ export function titlesInText(passages: Passage[], venue: VenueChoice | undefined
               Number(phrase.label === "other" || phrase.label === "venue"),
             support: SUPPORT.test(text) || (SUPPORT.test(phrase.text) && found !== "introduced"),
             question: found === "whole" && phrase.text.endsWith("?"),
-            area: isAreaName(text),
+            placeOrTime: isAreaName(text) || PAST.test(text),
             oneLowercaseWord: !capitalized && words === 1,
             extraWords: Math.max(0, words - 6),
           };

@@ -13,12 +13,13 @@ import {
 import type { Phrase } from "../words/phrases";
 import { letterCount, type Span, wordsOf } from "../words/spans";
 import { type CuedVenue, cuedVenues, withoutWhereabouts } from "../words/venue-names";
-import { fold } from "@city-events/core";
+import { likeness } from "../boxes";
+import { fold, foldedWords } from "@city-events/core";
 import { type Choice, weigh } from "./choices";
 import type { Context } from "./context";
 import { hasName, isBeside, linesApart, type Passage } from "./passages";
 
-const WEIGHTS = {
+export const WEIGHTS = {
   base: -3,
   labelled: 6.5,
   afterAt: 4.4,
@@ -28,19 +29,29 @@ const WEIGHTS = {
   known: 4.5,
   placeWord: 2.4,
   beforeAddress: 3.4,
-  nearAddress: 1.6,
-  beforeTown: 2,
+  nearAddress: 0.1,
+  beforeTown: 2.1,
   withDateOrTime: 1.3,
   lastOfDetails: 1.2,
   firstName: -2.2,
-  largest: -2,
+  largest: -1.5,
   lowercase: -0.8,
   eventWord: -1.5,
   chatter: -4,
   smallPrint: -5,
   aboutTickets: -4,
   extraWords: -0.6,
-  doubtfulOcr: -6,
+  doubtfulOcr: -6.1,
+  // Flyers hold much more that looks like a place
+  printed: -0.9,
+  printedAfterAt: -0.6,
+  printedAfterEn: -3.6,
+  printedPlaceWord: 2.1,
+  printedBeforeAddress: -0.8,
+  printedUnderDetails: 0.9,
+  onlyPlaceWord: -3.6,
+  roomNumber: 3.3,
+  institution: -1.5,
 };
 
 export interface VenueChoice extends Choice {
@@ -108,7 +119,8 @@ export function chooseVenue(passages: Passage[], context: Context): VenueChoice[
           matchVenue({ name }, context.venues);
         const isFirst = phrase === named[0]?.phrases[0];
         const endsPhrase = phrase.text.length - span.to <= 1;
-        const score = weigh(WEIGHTS, {
+        const beforeAddress = endsPhrase && isFollowedBy(streetsOf, phrase, passage, withStreet);
+        const signals = {
           base: true,
           labelled: phrase.label === "venue" && span.from === 0,
           afterAt: cue === "at",
@@ -117,12 +129,30 @@ export function chooseVenue(passages: Passage[], context: Context): VenueChoice[
           opensPhrase: cue === "at" && span.from === 0,
           known: !!known,
           placeWord: countIn(PLACE_WORDS, name) > 0,
-          beforeAddress: endsPhrase && isFollowedBy(streetsOf, phrase, passage, withStreet),
+          beforeAddress,
+          printed: passage.placed,
+          printedAfterAt: passage.placed && cue === "at",
+          printedAfterEn:
+            passage.placed && cue === "at" && /^en /i.test(phrase.text.slice(span.from)),
+          printedPlaceWord: passage.placed && PLACE_WORDS.has(foldedWords(name).at(-1) ?? ""),
+          printedBeforeAddress: passage.placed && beforeAddress,
+          printedUnderDetails:
+            passage.placed &&
+            withWhen.some(
+              (when) =>
+                when === passage ||
+                (when.box.y < passage.box.y &&
+                  linesApart(when, passage) < 1.6 &&
+                  likeness(when.box.height, passage.box.height) > 0.6),
+            ),
+          onlyPlaceWord: shareIn(PLACE_WORDS, name) === 1,
+          roomNumber: /^\p{L}[\p{L} ]* [a-z]?\d{3}$/iu.test(name),
+          institution: /\b(?:university|school|college) of\b/i.test(name),
           nearAddress: withStreet.includes(passage) || isBeside(passage, withStreet),
           beforeTown:
             isFollowedBy(townsOf, phrase, passage, withTown) ||
             isAreaName(phrase.text.split(", ")[1] ?? ""),
-          withDateOrTime: withWhen.includes(passage) || isBeside(passage, withWhen),
+          withDateOrTime: withWhen.includes(passage) || (!isFirst && isBeside(passage, withWhen)),
           lastOfDetails:
             !passage.placed &&
             !cue &&
@@ -142,8 +172,14 @@ export function chooseVenue(passages: Passage[], context: Context): VenueChoice[
             ),
           extraWords: Math.max(0, wordsOf(name).length - 4),
           doubtfulOcr: Math.max(0, 0.9 - (passage.score ?? 1)),
-        });
-        return { value: readableCase(name), score, origin: passage.origin, phrase, span };
+        };
+        return {
+          value: readableCase(name),
+          score: weigh(WEIGHTS, signals),
+          origin: passage.origin,
+          phrase,
+          span,
+        };
       }),
     ),
   );

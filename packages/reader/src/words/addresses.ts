@@ -12,6 +12,7 @@ const STREET_TYPE = anyOf(
     place, pl, terrace, ter, highway, hwy, parkway, pkwy, causeway, cswy, circle, cir, plaza, square, sq,
     mile, trail, broadway, hill, row`),
 );
+const firstOf = (patterns: string[]) => `(?:${patterns.join("|")})`;
 const COMPASS = String.raw`(?:[ns]\.?[ew]|[nsew]|north|south|east|west)\.?`;
 const STATE_CODES =
   list(`al, ak, az, ar, ca, co, ct, dc, fl, ga, hi, id, il, in, ia, ks, ky, la, me, md, ma, mi,
@@ -31,22 +32,23 @@ const OTHER_CITIES =
 const TOWN = anyOf([...CITY.towns.map(plain), ...OTHER_CITIES]);
 
 const NAME_WORD = String.raw`(?!(?:${MONTH}|${WEEKDAY}|[ap]m|at|the|to|on|in|for|and|years?|of)\b)(?:[a-z][a-z'.]{0,20}|\d{1,3}(?:st|nd|rd|th)?)`;
-const STREET = anyOf([
+const STREET = firstOf([
   String.raw`(?:${COMPASS} ?)?(?:${NAME_WORD} ){1,3}?(?<!\d (?=(?:st|rd)\b)(?<![nsew]\.? \d+ ))${STREET_TYPE}\b\.?(?: ${COMPASS}(?= ?(?:$|,)))?`,
   String.raw`[ns][ew] ?\d{1,3}(?:st|nd|rd|th)?(?: ?${STREET_TYPE})?\b`,
+  String.raw`${COMPASS} [a-z]{3,15}$`,
   String.raw`calle (?:ocho|\d{1,3})\b|broadway\b`,
 ]);
 const SPANISH_STREET = String.raw`\b(?:calle|avenida|avda\.?|av\.|carrera|paseo) (?:[a-z.]{1,20} ){1,3}#?\d{2,5}\b(?![:/]| ?(?:[ap]m|hs|de ))`;
 const UNIT = String.raw`(?:,? (?:(?:suite|ste|unit|apt|local)\.? ?#?|#)\w{1,5})?`;
 const ZIP = String.raw`(?:,? ?\d{5}(?:-\d{4})?\b)`;
 const ANY_TOWN = String.raw`(?:[a-z][a-z.]{1,15} ){0,2}[a-z]{3,15}`;
-const LOCALITY = anyOf([
-  String.raw`${ANY_TOWN}[,.]? ?${STATE}\b\.?${ZIP}?`,
+const LOCALITY = firstOf([
+  String.raw`${ANY_TOWN}(?:[,.] ?| )${STATE}\b\.?${ZIP}?`,
   String.raw`${ANY_TOWN},? ${anyOf(STATE_CODES)}${ZIP}`,
   String.raw`${TOWN}\b${ZIP}?`,
 ]);
 const WITH_STREET = pattern`(?:(?<![\w$:/.#]|\b${MONTH}\.? (?=\d\d? ))\d{1,5}[a-z]?(?<!\d[ap]) ${STREET}|${SPANISH_STREET})${UNIT}(?:[ ,.|•·-]{1,3}${LOCALITY}|${ZIP})?(?:, (?:usa?|united states)\b)?`;
-const WITHOUT_STREET = pattern`\b(?:${TOWN},? ?|(?<=^|[,|•·-] ?)${ANY_TOWN}, ?|[a-z]{3,15}, ?)${STATE}\b(?!'| [a-z])\.?${ZIP}?`;
+const WITHOUT_STREET = pattern`\b(?:${TOWN}(?:, ?| )|(?<=^|[,|•·-] ?)${ANY_TOWN}, ?|[a-z]{3,15}, ?|^[a-z]{4,15} )${STATE}\b(?!'| [a-z])\.?${ZIP}?`;
 const ONLY_TOWN = pattern`^(?:downtown )?(?:${TOWN}|${anyOf(STATE_NAMES)})(?: ${STATE})?$`;
 
 export function findAddressMentions(text: string): AddressMention[] {

@@ -67,6 +67,8 @@ export const HOLIDAYS = new Map([
   ["halloween night", { month: 10, day: 31 }],
   ["valentine's day", { month: 2, day: 14 }],
   ["fourth of july", { month: 7, day: 4 }],
+  ["4th of july", { month: 7, day: 4 }],
+  ["cinco de mayo", { month: 5, day: 5 }],
 ]);
 
 export const HOUR_WORDS = numbered(

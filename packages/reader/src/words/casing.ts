@@ -40,7 +40,9 @@ export function readableCase(name: string): string {
     .map((word, index) => {
       const opens = index === 0 || /[:|+,-]$/.test(words[index - 1] ?? "");
       const standsOut = isJumbled(word) || (isShouted(word) && word.length > 4);
-      return isUniform || standsOut ? recase(word, opens) : word;
+      return isUniform || standsOut || (index === 0 && !/\p{Lu}/u.test(word))
+        ? recase(word, opens)
+        : word;
     })
     .join(" ");
 }

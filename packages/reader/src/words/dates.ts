@@ -60,7 +60,7 @@ const NOT_A_TIME_RANGE = String.raw`(?! ?(?:-|to|a|till?) ?(?:\d\d?(?::\d\d| ?[a
 const YEAR = String.raw`(?:[ ,./|-]{0,3}(?:del? )?(?<year>(?:20[0-4]|199)\d(?!\d| ?hr?s\b)|'\d\d\b))?`;
 const JOIN = String.raw`(?:,? ?(?:${THROUGH}|&|\+|and|y|/) ?|, ?)`;
 const MORE_DAYS = String.raw`(?:${JOIN}(?<last>${DAY})${NOT_A_CLOCK}${ORDINAL}?(?!/\d|\.? ?${MONTH}\b)(?:(?<![,] ?\d\d?)|${NOT_A_TIME_RANGE})){0,6}`;
-const DAYS_FIRST = String.raw`(?<![\d:.$#/])(?<day>${DAY})${ORDINAL}?(?:(?:${JOIN}|(?<=[a-z]) )(?<last>${DAY})${ORDINAL}?){0,6}`;
+const DAYS_FIRST = String.raw`(?<![\d$#]|\d[:./])(?<day>${DAY})${ORDINAL}?(?:(?:${JOIN}|(?<=[a-z]) )(?<last>${DAY})${ORDINAL}?){0,6}`;
 const THEN_MONTH = String.raw`[ ./|-]{0,3}(?:of |de )?(?<month>${MONTH})(?![a-z])\.?${YEAR}`;
 const NUMBER_START = String.raw`(?<![\d$#]|\d[:./-])`;
 const NUMBER_END = String.raw`(?!\d|[:./]\d| ?(?:[ap]\.?m\b|hr?s?\b|%|k\b|off|price|oz|lb|mi\b|miles?|stars?|fm\b|hours?))`;
@@ -73,6 +73,11 @@ function numeric({ first, second }: Groups): DateParts {
 
 /** In order of trust: each rule sees only what the rules before it left. */
 const RULES: Rule[] = [
+  {
+    form: "bare",
+    expression: pattern`(?<!\b(?:${WEEKDAY}|the),? )\b(?<holiday>${anyOf(HOLIDAYS.keys())})\b(?!,? 20)`,
+    parts: ({ holiday = "" }) => HOLIDAYS.get(holiday) ?? {},
+  },
   {
     form: "numeric",
     expression: pattern`\b(?<year>20\d\d)[-./](?<first>[01]?\d)[-./](?<second>${DAY})(?!\d)t?`,
@@ -109,6 +114,11 @@ const RULES: Rule[] = [
     parts: numeric,
   },
   {
+    form: "dotted",
+    expression: pattern`^(?<first>1[0-2]|0?[1-9]) ?[-|] ?(?<second>1[3-9]|2\d|3[01])$`,
+    parts: numeric,
+  },
+  {
     form: "day",
     expression: pattern`${AFTER_WEEKDAY}(?<day>${DAY})(?:${ORDINAL}|${NOT_A_CLOCK}${NOT_A_TIME_RANGE}(?!-\d| a \d\d?\b(?!:)| ?ish))`,
   },
@@ -118,7 +128,13 @@ const RULES: Rule[] = [
   },
   {
     form: "weekly",
-    expression: pattern`\b(?:(?:every|each|cada|los|el) |(?=\w+ \w+ (?:of|de|del) ))(?<week>${anyOf(WEEKS_OF_MONTH.keys())})(?: (?:and|&) \w+)? (?<weekday>${WEEKDAY})s?\b(?: (?:of|de|del) (?:(?<month>${MONTH})\b|(?:the |every |each |cada )?(?:month|mes)))?`,
+    expression: pattern`\b(?:(?:every|each|cada|los|el) |(?=\w+ \w+ (?:of|de|del) |(?:1st|first|2nd|second|3rd|third) \w+day))(?<week>${anyOf(WEEKS_OF_MONTH.keys())})(?: (?:and|&) \w+)? (?<weekday>${WEEKDAY})s?\b(?: (?:of|de|del) (?:(?<month>${MONTH})\b|(?:the |every |each |cada )?(?:month|mes)))?`,
+  },
+  {
+    // Opening hours
+    form: "weekly",
+    expression: pattern`\b(?<weekday>${WEEKDAY})s?\.? ?${THROUGH} ?${WEEKDAY}s?\b`,
+    parts: () => ({ aside: true }),
   },
   {
     form: "weekly",
@@ -134,12 +150,7 @@ const RULES: Rule[] = [
   },
   {
     form: "bare",
-    expression: pattern`(?<!\blast )\b(?<weekday>${FULL_WEEKDAY}|${WEEKDAY}(?=\.?,? ?(?:$|[@¦\d]|at \d|night|nite)))s?\b(?!'s| pasado)(?: (?:night|nite|evening|morning|afternoon)s?)?`,
-  },
-  {
-    form: "bare",
-    expression: pattern`\b(?<holiday>${anyOf(HOLIDAYS.keys())})\b`,
-    parts: ({ holiday = "" }) => HOLIDAYS.get(holiday) ?? {},
+    expression: pattern`(?<!\blast )\b(?<weekday>${FULL_WEEKDAY}|${WEEKDAY}(?=\.?,? ?(?:$|[@¦\d]|[·•|:-] ?[\d¦]|at \d|night|nite)))s?\b(?!'s| pasado)(?: (?:night|nite|evening|morning|afternoon)s?)?`,
   },
 ];
 
@@ -158,9 +169,10 @@ function partsOf({ year, month, day, last, weekday, week, ahead, next }: Groups)
 }
 
 const WEEKDAY_BEFORE = pattern`\b(?:(?:this|next|on|este|el|proximo) ){0,2}(?<weekday>${WEEKDAY}|mar)(?: night| evening)?[ .,:|/•·-]{0,4}(?:the |el )?$`;
-const WEEKDAY_AFTER = pattern`^[ ,|/•·(-]{1,3}(?<weekday>${WEEKDAY})\b\)?(?= ?(?:$|[^a-z ]|at |from ))(?![ .,]{0,2}¦)`;
-const ASIDE_BEFORE = pattern`\b(?:(?:rsvp|register|apply|sign up|order|buy|book|submit|reserve)\w*\b.{0,24}\b(?:by|before|until)|deadline|due|on ?sale|pre-?sale|pre-?venta|a la venta|early ?birds?\b.{0,24}|rain date|(?:moved|rescheduled|postponed) from|posted|published|updated|expires?|ends?|closes?|antes del?|since|est|out|released?)\b[ :.,-]{0,3}(?:on |is |starts |el )?$`;
+const WEEKDAY_AFTER = pattern`^[ .,|/•·(-]{1,3}(?<weekday>${WEEKDAY})\b\)?(?:\.? night)?(?= ?(?:$|[^a-z ]|at |from ))(?![ .,]{0,2}¦)`;
+const ASIDE_BEFORE = pattern`\b(?:(?:rsvp|register|apply|sign up|order|buy|book|submit|reserve)\w*\b.{0,24}\b(?:by|before|until)|deadline|due|on ?sale|pre-?sale|pre-?venta|a la venta|early ?birds?\b.{0,24}|rain date|(?:moved|rescheduled|postponed) from|except(?: the)?|next week|posted|published|updated|expires?|ends?|closes?|antes del?|since|est|out|released?)\b[ :.,-]{0,3}(?:on |is |starts |el )?$`;
 const RANGE_GAP = pattern`^ ?${THROUGH} ?$`;
+const TIME_THEN_RANGE = /^[ ,]{0,2}(?:at |@ )?[\d:]{1,5} ?(?:[ap]m)?(?: [a-z]{2,3})? ?(?:-|to) ?$/;
 const DAY_RANGE_GAP = /^ ?(?:&|and|y|\+) ?$/;
 
 function withWeekday(date: DateMention, rest: string): DateMention {
@@ -183,12 +195,15 @@ function joinRanges(dates: DateMention[], text: string): DateMention[] {
     const first = joined.at(-1);
     const gap = text.slice(first?.to, date.from);
     const linked = RANGE_GAP.test(gap) || DAY_RANGE_GAP.test(gap);
-    if (first?.day && date.day && !first.until && linked) {
+    if (first?.day && date.day && !first.until && !first.aside && linked) {
       first.until = date;
       first.to = date.to;
       first.month ??= date.month;
       if (first.form === "day") first.form = date.form;
       if (date.year && (first.month ?? 0) <= (date.month ?? 12)) first.year ??= date.year;
+    } else if (first?.day && date.day && TIME_THEN_RANGE.test(gap)) {
+      first.until = date;
+      joined.push({ ...date, aside: true });
     } else joined.push(date);
   }
   return joined;
@@ -204,7 +219,7 @@ export function findDateMentions(text: string): DateMention[] {
       const bare = { form, ...spanOf(match), ...partsOf(groups), ...parts?.(groups) };
       if ((bare.month ?? 1) > 12 || bare.month === 0) continue;
       const date = withWeekday(bare, rest);
-      found.push({ ...date, aside: ASIDE_BEFORE.test(textBefore(text, date)) });
+      found.push({ aside: ASIDE_BEFORE.test(textBefore(text, date)), ...date });
       rest = claim(rest, [date]);
     }
   }

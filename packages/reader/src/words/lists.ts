@@ -40,14 +40,14 @@ export const PLACE_WORDS =
   brewery, brewing, winery, distillery, cellar, hall, theater, theatre, amphitheater, amphitheatre, auditorium, arena, stadium, bandshell,
   ballroom, room, center, centre, gallery, museum, library, studio, studios, hotel, inn, resort, park, garden, gardens, plaza, square,
   church, temple, school, college, university, campus, building, pavilion, warehouse, factory, loft, rooftop, terrace, patio, marina,
-  pier, field, gym, bookstore, books, house, lodge, cinema, venue, space, yard, commons, lawn, floor, legion, vfw,
+  pier, field, gym, bookstore, books, records, house, lodge, cinema, venue, space, yard, commons, lawn, floor, legion, vfw,
   teatro, sala, salon, galeria, museo, centro, parque, casa, restaurante, biblioteca, auditorio, estadio, azotea, terraza, cerveceria, iglesia`);
 
 /** What follows "at" or "en" and is not a place. */
 export const NOT_PLACES =
   set(`door, the door, doors, the gate, the bar, night, least, all, once, first, last, home, work, checkout, link, the link,
   the end, the same time, no cost, vivo, directo, linea, puerta, la puerta, bio, la bio, la noche, la tarde, la manana, punto, concierto,
-  espanol, familia, adelante, sunset, sunrise, dusk, tba, tbd, tbc, my place, your own risk`);
+  espanol, familia, adelante, sunset, sunrise, dusk, tba, tbd, tbc, undisclosed, secret, secret location, online, virtual, zoom call, my place, your own risk`);
 
 /** The small print of flyers and posts. A line made of these is no title. */
 export const SMALL_PRINT =
@@ -55,7 +55,7 @@ export const SMALL_PRINT =
   info, information, details, contact, call, text, email, visit, follow, scan, qr, link, bio, website, online, available, required, limited,
   sponsored, sponsor, sponsors, presented, presents, present, hosted, powered, produced, brought, supported, partnership, featuring, feat, ft,
   special, guest, guests, support, plus, more, tba, ages, age, id, only, welcome, provided, refreshments, parking, reservations, reserve, tables, bottle,
-  free, sold, buy, save, date, time, location, where, when, price, cost, pm, am, flyer, fwd, forwarded, upcoming, events, lineup, schedule, calendar, swipe,
+  free, sold, buy, save, date, time, location, where, when, price, cost, pm, am, flyer, fwd, forwarded, attire, dress, official, upcoming, events, lineup, schedule, calendar, swipe,
   entrada, entradas, boletos, reservas, reserva, informacion, informes, invitados, invitado, presenta, presentan, organiza, fecha, hora, lugar, precio, cupos, gratis`);
 
 /** Kept in capitals when a title is put in readable case. */

@@ -12,6 +12,7 @@ export function tidy(text: string): string {
   return text
     .replace(/[\u200b-\u200f\u2060\ufe0e\ufe0f\u20e3\ufeff™®]/g, "")
     .replace(/[‘’`´ʼ]/g, "'")
+    .replace(/(?<!\S)([_*])\1?([^_*]{1,200})\1\1?(?![\w*])/g, "$2")
     .normalize("NFKC")
     .replace(/[‐‑‒–—―−]/g, "-")
     .replace(/[“”„«»]/g, '"')

@@ -47,9 +47,11 @@ const ASIDE_BEFORE =
   /\b(?:before|b4|after|by|antes de(?: las?)?|despues de(?: las?)?|(?:free|gratis|open bar|cover|rsvp|drinks?|specials?)\b[^|•,.]{0,20}\b(?:until|till?|hasta(?: las?)?)|open bar(?: from)?|last (?:entry|call)(?: at)?|after ?-?party(?: at)?|on sale\b.{0,24})[ :]{0,2}$/;
 /** What follows a number that counts something. */
 const COUNTED =
-  /^(?: ?[%+$]|[a-z]| (?:anos|years?|yrs|people|personas|days?|dias|min\w*|drinks|for|x)\b)/;
+  /^(?: ?[%+$]|[a-z]|-\w| (?:anos|years?|yrs|people|personas|days?|dias|min\w*|drinks|for|x)\b)/;
 const NAMED_AFTER =
   /^ ?(?!at |en |on |in |with |con |this |sharp|and |y |tonight|tomorrow|if |for |\w+day\b|el |este )[a-z]/;
+/** "10 PM - Sat, Mar 13, 3 AM" */
+const ENDS_ON_DATE = /¦ ?(?:-|to) ?¦+[ ,]{0,2}(?:at |@ )?$/;
 const DATE_BEFORE = /¦[ ,|•·]{0,3}$/;
 
 function parseClock(text: string): Clock {
@@ -113,7 +115,8 @@ export function findTimeMentions(text: string): TimeMention[] {
     const label =
       leading ?? (trailing && !NAMED_AFTER.test(after.slice(trailing[0].length)) ? trailing : null);
     if (ASIDE_BEFORE.test(before)) time.role = "aside";
-    else if (END_BEFORE.test(before) && !end) time.role = "end";
+    else if ((END_BEFORE.test(before) || (found.length > 0 && ENDS_ON_DATE.test(before))) && !end)
+      time.role = "end";
     else if (label) {
       time.role = label.groups?.doors ? "doors" : "show";
       // "Live Music 8pm" keeps its last word.

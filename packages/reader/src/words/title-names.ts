@@ -18,7 +18,7 @@ const INTRODUCTION = pattern`^(?:.{0,60}\b${anyOf(
     acompananos (?:a|en|para), vamos al?, ven al?, just announced, reminder, fwd?, re(?=:)`),
 )})[ :.!,-]+(?:(?:our|an?|this|nuestr[ao]|una?) )?(?:(?:the|el|la) (?=[a-z]))?`;
 const AFTERWORD =
-  /(?: (?:is|are) (?:back|here|coming|on|happening|almost)\b| returns\b| (?:vuelve|regresa|llega)\b).*/i;
+  /(?: (?:is|are) (?:back|here|coming|on|happening|almost)\b| returns\b| on (?:eventbrite|dice|partiful|luma|posh|shotgun|meetup|facebook|ticketmaster)\b| (?:vuelve|regresa|llega)\b).*/i;
 const SUPPORT =
   / (?:w\/ ?|(?:with|featuring|feat\.?|ft\.?|hosted by|presented by|con|junto a|plus) )/i;
 

@@ -65,7 +65,7 @@ export function cuedVenues(phrase: string): CuedVenue[] {
 
 /** "Salt Cellar, Wynwood" and "Salt Cellar (upstairs)" are the Salt Cellar. */
 export function withoutWhereabouts(name: string): string {
-  const first = trimMarks(name.replace(/^(?:at |en |@ ?)/i, "").split(/, | \(/)[0] ?? "");
+  const first = trimMarks(name.replace(/^(?:at |en |in |@ ?)/i, "").split(/, | \(/)[0] ?? "");
   const [, place, area] = /^(.+) (?:in|en) (.+)$/i.exec(first) ?? [];
   return place && area && isAreaName(area) ? place : first;
 }

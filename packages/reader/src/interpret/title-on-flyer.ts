@@ -1,0 +1,221 @@
+import { fold, foldedWords, topicsIn } from "@city-events/core";
+import { likeness } from "../boxes";
+import { skeleton } from "../similarity";
+import { isAreaName } from "../words/addresses";
+import { isTitleCased, readableCase } from "../words/casing";
+import {
+  ARTICLES,
+  CHATTER,
+  countIn,
+  EVENT_WORDS,
+  JOINING_WORDS,
+  shareIn,
+  SMALL_PRINT,
+} from "../words/lists";
+import { trimMarks } from "../words/phrases";
+import { letterCount, wordsOf } from "../words/spans";
+import { afterIntroduction } from "../words/title-names";
+import { type Choice, type Signals, weigh } from "./choices";
+import { type Name, namesOn, stacksOf, stepBetween } from "./name-stacks";
+import type { Passage } from "./passages";
+import { SUPPORT } from "./title-in-text";
+import type { VenueChoice } from "./where";
+
+export const WEIGHTS = {
+  base: -0.3,
+  // How much it stands out
+  largestLine: 2.2,
+  smallestLine: 1,
+  areaShare: 3.6,
+  lowOnPage: -0.7,
+  firstOfItsSize: 1.9,
+  sideways: -2.6,
+  // Whether its lines belong together, and no others do
+  sizesDiffer: -2.8,
+  inksDiffer: -1.3,
+  linesApart: -2,
+  leavesLineAbove: -2.5,
+  leavesLineBelow: -1.9,
+  severalActs: -0.2,
+  partOfLine: -1.4,
+  sharesLineWithDetails: -1.1,
+  manyLines: 0.6,
+  // What it says
+  echoed: 0.1,
+  headliner: 0.2,
+  smallPrintLine: -2.1,
+  eventWord: 1.7,
+  afterEventWord: -1.5,
+  introduced: 0.4,
+  dangling: -1.9,
+  support: -2.8,
+  smallPrint: -4.8,
+  chatter: -1.6,
+  sentence: -0.2,
+  venue: -3.5,
+  area: -3,
+  day: -4.3,
+  oneWord: -1.5,
+  fewLetters: -3.3,
+  extraWords: -0.3,
+  // How well it was read
+  doubtfulOcr: -5.3,
+  unlistedWords: -1.5,
+};
+
+const LEADS_ON = /[,&+:/-]$|\b(?:and|of|the|de|del|y|en|with|vs|x|for|to|in|a|an)$/i;
+const FOLLOWS_ON = /^(?:[&+]|(?:and|of|de|del|y|vs|x|for|to|in)\b)/i;
+const SUPPORT_ACTS = /(?<=\w) (?:w\/|with special guests?\b|featuring\b|f(?:ea)?t\.).*/i;
+const PRESENTS = /\bpresent(?:s|a|an|ing)?(?: to you)?\W*$/i;
+const CREDITS = /(?:\bby|featuring|feat|ft|guests?|from|with)\W*$/i;
+
+const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
+const areaOf = ({ size, text }: Name) => size ** 2 * Math.min(20, letterCount(text));
+const textOf = (stack: Name[]) => stack.map(({ text }) => text).join(" ");
+
+function inkDistance({ passage: { ink: a } }: Name, { passage: { ink: b } }: Name): number {
+  return a && b ? Math.min(1, Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]) / 150) : 0;
+}
+
+/** From 0 to 1: how much two neighbouring lines look and read like one name. */
+function bond(upper: Name, lower: Name): number {
+  const looks =
+    Math.max(0, likeness(upper.size, lower.size) - 0.5) * 2 * (1 - 0.5 * inkDistance(upper, lower));
+  const reads =
+    LEADS_ON.test(upper.text) || FOLLOWS_ON.test(lower.text) || EVENT_WORDS.has(fold(lower.text));
+  const isOther =
+    SUPPORT.test(lower.text) || PRESENTS.test(upper.text) || !!lower.passage.dates[0]?.day;
+  return isOther
+    ? 0
+    : Math.min(1, looks + (reads ? 0.4 : 0)) * Math.min(1, 1.7 - stepBetween(upper, lower));
+}
+
+/** Lines of several words each, none leading on to the next, are a bill and not one name. */
+function startsAnotherAct(upper: Name, lower: Name): boolean {
+  const isLong = ({ text }: Name) => wordsOf(text).length > 1;
+  return (
+    isLong(upper) && isLong(lower) && !LEADS_ON.test(upper.text) && !FOLLOWS_ON.test(lower.text)
+  );
+}
+
+function signalsOf(
+  stack: Name[],
+  text: string,
+  names: Name[],
+  venue: VenueChoice | undefined,
+): Signals<typeof WEIGHTS> {
+  const [first, last] = [stack[0], stack.at(-1)];
+  if (!first || !last) throw new Error("A stack has at least one name");
+  const pairs = stack.slice(1).map((lower, index) => [stack[index] ?? lower, lower] as const);
+  const most = (measure: (upper: Name, lower: Name) => number) =>
+    Math.max(0, ...pairs.map((pair) => measure(...pair)));
+  const real = names.filter((name) => letterCount(name.text) > 2 && !name.isPart);
+  const largest = Math.max(first.size, ...real.map(({ size }) => size));
+  const sizes = stack
+    .filter((name) => stack.length === 1 || !JOINING_WORDS.has(fold(name.text)))
+    .map(({ size }) => size);
+  const [big, small] = [Math.max(1, ...sizes), Math.min(largest, ...sizes)];
+  const above = names.filter(({ next }) => next.includes(first));
+  const heights = names.map(({ box }) => box.y);
+  const words = foldedWords(text);
+  const eventAt = stack.findIndex((name) => EVENT_WORDS.has(foldedWords(name.text).at(-1) ?? ""));
+  return {
+    base: true,
+    largestLine: Math.log(Math.min(1, big / largest)),
+    smallestLine: Math.log(small / largest),
+    areaShare: Math.sqrt(
+      Math.min(
+        1,
+        (mean(stack.map(areaOf)) * stack.length) / (mean(real.map(areaOf)) * real.length || 1),
+      ),
+    ),
+    lowOnPage:
+      (first.box.y - Math.min(...heights)) /
+      (Math.max(...heights) - Math.min(...heights) + largest),
+    firstOfItsSize: !real.some(
+      ({ size, box }) => size > 0.8 * big && box.y < first.box.y - first.size / 2,
+    ),
+    sideways: Math.abs(first.box.angle) > 1,
+    sizesDiffer: Math.max(0, Math.log(big / small) - 0.2),
+    inksDiffer: most(inkDistance),
+    linesApart: most((upper, lower) => Math.max(0, stepBetween(upper, lower) - 0.4)),
+    leavesLineAbove: Math.max(0, ...above.map((upper) => bond(upper, first))),
+    leavesLineBelow: Math.max(
+      0,
+      ...last.next
+        .filter((lower) => !startsAnotherAct(last, lower))
+        .map((lower) => bond(last, lower)),
+    ),
+    severalActs: pairs.filter((pair) => startsAnotherAct(...pair)).length,
+    partOfLine: first.isPart,
+    sharesLineWithDetails: stack.some(
+      ({ passage }) =>
+        passage.times.length +
+          passage.prices.length +
+          passage.addresses.length +
+          passage.links.length >
+        0,
+    ),
+    eventWord: countIn(EVENT_WORDS, text) > 0 || topicsIn(text).length > 0,
+    afterEventWord: eventAt >= 0 && eventAt < stack.length - 1,
+    introduced:
+      above.some((upper) => PRESENTS.test(upper.text)) ||
+      first.passage.phrases[0]?.label === "title",
+    dangling:
+      (LEADS_ON.test(last.text) && !SUPPORT_ACTS.test(last.text)) ||
+      (JOINING_WORDS.has(words[0] ?? "") &&
+        !ARTICLES.has(words[0] ?? "") &&
+        !/^an?$/.test(words[0] ?? "")),
+    support:
+      stack.some((name) => SUPPORT.test(name.text)) ||
+      above.some((upper) => CREDITS.test(upper.text)) ||
+      last.next.some((lower) => /^present/i.test(lower.text)),
+    smallPrint: shareIn(SMALL_PRINT, text),
+    smallPrintLine:
+      stack.length > 1 && Math.max(...stack.map((name) => shareIn(SMALL_PRINT, name.text))),
+    echoed: names.some(
+      (name) =>
+        !stack.includes(name) &&
+        !name.isPart &&
+        text.length > 6 &&
+        skeleton(name.passage.text).includes(skeleton(text)),
+    ),
+    headliner: text !== trimMarks(textOf(stack)),
+    manyLines: Math.max(0, stack.length - 2),
+    chatter: shareIn(CHATTER, text),
+    sentence: words.length > 3 && !isTitleCased(text),
+    venue:
+      stack.some(
+        ({ passage, text: own }) =>
+          passage.origin === venue?.origin && fold(own).includes(fold(venue.value)),
+      ) && Math.min(1, 0.5 + (venue?.score ?? 0) / 4),
+    area: stack.length === 1 ? isAreaName(text) : isAreaName(last.text) && 0.5,
+    day:
+      stack.some(({ passage }) => passage.phrases.length === 0 && passage.dates.length > 0) &&
+      (stack.length === 1 ? 1 : 0.3),
+    oneWord: words.length === 1,
+    fewLetters: Math.max(0, 5 - letterCount(text)) / 2,
+    extraWords: Math.max(0, words.length - 6),
+    doubtfulOcr: Math.max(...stack.map(({ passage }) => Math.max(0, 0.95 - (passage.score ?? 1)))),
+    unlistedWords: 1 - mean(stack.map(({ passage }) => passage.spelled ?? 1)),
+  };
+}
+
+/** On a flyer, the title is the stack of like lines that stands out most and reads like a name. */
+export function titlesOnFlyer(passages: Passage[], venue: VenueChoice | undefined): Choice[] {
+  const names = namesOn(passages, venue);
+  return stacksOf(names).flatMap((stack) => {
+    const written = textOf(stack);
+    const text = trimMarks((afterIntroduction(written) || written).replace(SUPPORT_ACTS, ""));
+    const origin = stack[0]?.passage.origin;
+    if (!origin || letterCount(text) < 2) return [];
+    const signals = signalsOf(stack, text, names, venue);
+    return [
+      {
+        value: readableCase(text),
+        score: weigh(WEIGHTS, signals),
+        origin: { ...origin, text: written },
+      },
+    ];
+  });
+}
