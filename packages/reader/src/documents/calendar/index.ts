@@ -161,3 +161,4 @@ export function* readCalendar(
     }
   }
 }
+export { splitLocation } from "../places";
