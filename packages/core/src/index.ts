@@ -8,6 +8,7 @@ export * from "./rules/check-in";
 export * from "./rules/distance";
 export * from "./rules/for-you";
 export * from "./rules/hours";
+export * from "./rules/hours-text";
 export * from "./rules/payment-card";
 export * from "./rules/sales";
 export * from "./rules/tastes";

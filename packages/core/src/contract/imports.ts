@@ -17,7 +17,7 @@ export type RowMessage = z.infer<typeof RowMessage>;
 
 const counts = {
   created: z.int(),
-  /** Already there, and the file filled a blank. */
+  /** Already there, and the file brought newer details. */
   updated: z.int(),
   /** Already there. */
   skipped: z.int(),
@@ -59,7 +59,7 @@ export const UndoReport = z
   .object({
     /** Events and venues that left the catalog. */
     removed: z.int(),
-    /** Those whose filled blanks were emptied again. */
+    /** Those whose details went back to what they were. */
     restored: z.int(),
     /** Those that stay, because tickets or other events depend on them. */
     kept: z.int(),
