@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
+import debounce from "lodash.debounce";
 import { makeAutoObservable, reaction } from "mobx";
 import { AppState } from "react-native";
 import { api, apiWiring } from "@/api";
@@ -9,6 +10,11 @@ class Connection {
   /** Goes up when the server is back, or the app returns to the front: time to refresh. */
   resumes = 0;
   private reachable = true;
+  // Where one route fails and another answers, each refresh would at once set off the next.
+  private readonly resumeSparingly = debounce(() => this.resume(), PROBE_EVERY_MS, {
+    leading: true,
+    maxWait: PROBE_EVERY_MS,
+  });
 
   constructor() {
     makeAutoObservable(this, {}, { autoBind: true });
@@ -20,8 +26,9 @@ class Connection {
   }
 
   setReachable(reachable: boolean) {
-    if (reachable && !this.reachable) this.resume();
+    const isBack = reachable && !this.reachable;
     this.reachable = reachable;
+    if (isBack) this.resumeSparingly();
   }
 
   resume() {

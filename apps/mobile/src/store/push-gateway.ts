@@ -79,8 +79,8 @@ class InboxPushGateway implements PushGateway {
   onReceive(listener: (push: Push) => void) {
     const inbox = inboxResource();
     const timer = setInterval(() => {
-      if (connection.online && AppState.currentState !== "background")
-        void inbox.refresh(loadInbox);
+      const isAwake = connection.online && AppState.currentState !== "background";
+      if (isAwake && !inbox.isFetching) void inbox.refresh(loadInbox);
     }, POLL_EVERY_MS);
     const stopWatching = reaction(
       () => inbox.reading.data?.items ?? [],

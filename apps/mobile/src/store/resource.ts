@@ -36,6 +36,10 @@ export class Resource<T> {
     return this.box.get();
   }
 
+  get isFetching() {
+    return this.attempt !== undefined;
+  }
+
   /** Never rejects. Of two that overlap, the later wins. */
   async refresh(load: Load<T>) {
     this.attempt?.abort();
@@ -61,6 +65,7 @@ export class Resource<T> {
   }
 
   private fail(error: unknown) {
+    this.attempt = undefined;
     const missing = error instanceof ApiError && [403, 404].includes(error.status);
     if (missing) this.keep(undefined);
     runInAction(() =>

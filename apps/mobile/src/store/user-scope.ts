@@ -56,6 +56,7 @@ export class UserScope {
   async write(name: string, version: number, data: unknown): Promise<boolean> {
     if (this.ended) return false;
     const text = JSON.stringify({ version, data } satisfies Stored);
+    if (this.values.get(name) === text) return true;
     this.values.set(name, text);
     return AsyncStorage.setItem(this.prefix + name, text).then(
       () => true,
