@@ -6,6 +6,7 @@ const timeouts = { testTimeout: 120_000, hookTimeout: 120_000 };
 
 export default defineConfig({
   test: {
+    globalSetup: "apps/server/test/support/scratch-setup.ts",
     projects: [
       { test: { name: "core", include: ["packages/core/**/*.test.ts"], env: zone, ...timeouts } },
       {
