@@ -4,24 +4,42 @@ import type { Platform } from "../platform/platform";
 import { judgePage } from "./judge";
 import type { Verdict } from "./judge-thread";
 
-export interface TicketLink {
-  url: string;
+interface LinkedEvent {
   title: string;
+  /** For an event with no time yet, noon on its date. */
   starts_at: Instant;
 }
 
-/** Fetches the link and says whether it sells this event. Call it outside any transaction. */
-export async function checkTicketLink(
+/** Fetches a link once and says, for each event, whether the page is about it. */
+export async function checkTicketLinks(
   { fetcher }: Pick<Platform, "fetcher">,
-  { url, title, starts_at }: TicketLink,
+  url: string,
+  events: LinkedEvent[],
   signal?: AbortSignal,
-): Promise<Verdict> {
+): Promise<Verdict[]> {
   try {
     const { bytes } = await fetcher.get(url, { signal });
-    const event = { title, starts_at: new Date(starts_at).toISOString(), zone: CITY.zone };
-    return await judgePage({ bytes, event });
+    const verdicts: Verdict[] = [];
+    for (const { title, starts_at } of events) {
+      const event = { title, starts_at: new Date(starts_at).toISOString(), zone: CITY.zone };
+      // A page that could not be read for one event is not tried for the next.
+      verdicts.push(
+        verdicts.at(-1) === "unreachable" ? "unreachable" : await judgePage({ bytes, event }),
+      );
+    }
+    return verdicts;
   } catch (error) {
-    if (error instanceof FetchFailure) return "unreachable";
+    if (error instanceof FetchFailure) return events.map(() => "unreachable");
     throw error;
   }
+}
+
+/** Call it outside any transaction: it waits for another site. */
+export async function checkTicketLink(
+  ctx: Pick<Platform, "fetcher">,
+  { url, ...event }: LinkedEvent & { url: string },
+  signal?: AbortSignal,
+): Promise<Verdict> {
+  const [verdict = "unreachable"] = await checkTicketLinks(ctx, url, [event], signal);
+  return verdict;
 }

@@ -13,7 +13,11 @@ const pathOf = (url: string) => url.replace(/^https?:\/\/(?:www\.)?|\/?(?:#.*)?$
 /** Whether the page is about this event, and does not merely list it. */
 export function isSubject(event: Listed, page: Page): boolean {
   const title = fold(event.title);
-  const names = [page.lines[page.heading]?.text ?? "", ...page.titles.map(withoutSite)];
+  const names = [
+    page.lines[page.heading]?.text ?? "",
+    ...page.titles,
+    ...page.titles.map(withoutSite),
+  ];
   return names.some((name) => {
     const alike = Math.min(overlap(name, title), overlap(title, name)) >= 0.75;
     return alike || (title.length > 3 && `${fold(name)} `.startsWith(`${title} `));
@@ -51,10 +55,9 @@ function subjectEvents(events: Listed[], page: Page): StatedEvent[] {
   const ordered =
     (coming[0]?.start?.date ?? "") < page.dates.today ? coming : coming.toSorted(byStart);
   const stated = ordered.slice(0, MOST_EVENTS).map((event) => state(event, page));
-  const placed = stated.filter(
-    (event) =>
-      event.venue_name || !stated.some((other) => other.venue_name && other.date === event.date),
-  );
+  // Other dates of a run often leave the venue out.
+  const venue = stated.find((event) => event.venue_name)?.venue_name;
+  const placed = stated.map((event) => ({ ...event, venue_name: event.venue_name ?? venue }));
   const words = () =>
     ownLines(page)
       .map(({ text }) => text)

@@ -8,7 +8,7 @@ import { isRecord, pick, textOf, type Json } from "./formats/json";
 export type Place = Pick<StatedEvent, "venue_name" | "address" | "coordinates">;
 
 const NOWHERE =
-  /^(?:(?:location |venue |lugar )?(?:tba|tbd|tbc|to be (?:announced|determined|confirmed)|por (?:confirmar|anunciar))|online(?: event)?|virtual(?: event)?|en linea|zoom(?: meeting)?|microsoft teams meeting|secret location|register to see address|https? .*|none|null|undefined)$/;
+  /^(?:(?:location |venue |lugar )?(?:tba|tbd|tbc|to be (?:announced|determined|confirmed)|por (?:confirmar|anunciar))|online(?: event)?|virtual(?: event)?|en linea|zoom(?: meeting)?|microsoft teams meeting|secret location|register to see address|see description|(?:(?:address|location) )?(?:sent|revealed|provided|shared) (?:by|on|upon|after|to|with|via) .*|(?:dm|rsvp) for (?:address|location)|https? .*|none|null|undefined)$/;
 
 let countries: Set<string> | undefined;
 

@@ -23,7 +23,8 @@ function trustsPrinted({ printed, time }: Moment, from: Listed["from"], page: Pa
 export function whenOf(start: Moment, end?: Moment | null): Partial<StatedEvent> {
   // Midnight to midnight is how a program writes a day with no time.
   const allDay =
-    start.time === "00:00" && (!end?.time || end.time === "00:00" || end.time === "23:59");
+    start.time === "00:00" &&
+    (!end?.time || end.date > start.date || end.time === "00:00" || end.time === "23:59");
   const ends =
     end && `${end.date} ${end.time ?? "24"}` > `${start.date} ${start.time ?? ""}` ? end : null;
   const time = allDay ? undefined : start.time;

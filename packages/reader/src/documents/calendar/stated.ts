@@ -36,6 +36,7 @@ export function calendarEvents(text: string, { now, zone }: CalendarOptions): St
       from: "calendar",
       title: entry.title,
       ...whenOf(entry.start, entry.end),
+      start: entry.allDay ? undefined : entry.start.time,
       ...splitLocation(entry.location),
       coordinates: entry.geo ?? undefined,
       ticket_url: cleanLink(entry.url) ?? undefined,

@@ -24,6 +24,9 @@ export function captionOf(page: Page): { text: string; postedAt?: Date } | null 
     SOCIAL_SITE.test(page.meta.get("og:site_name") ?? "") || SOCIAL_HOST.test(page.url ?? "");
   if (!social && !(posted && ONLY_COUNTS.test(description))) return null;
 
+  // An event's own page on a social site has a title, and its description is no caption.
+  if (page.url?.includes("/events/")) return null;
+
   const quoted = [description, title].map((text) => QUOTED_BY.exec(text)?.[1] ?? "");
   // Either tag may be cut short.
   const [longest] = [caption ?? "", ...quoted].sort((a, b) => b.length - a.length);

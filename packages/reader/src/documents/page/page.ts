@@ -44,11 +44,17 @@ export const withoutSite = (title: string) => title.replace(/\s[|·•–—-]\s
 
 function findHeading(lines: PageLine[], titles: string[], site: string): number {
   const subject = titles.map(withoutSite).join(" ");
+  // Where every card of a listing has an h1, being one proves nothing.
+  const h1sAreRare =
+    new Set(
+      lines.filter(({ level, area }) => level === 1 && area === "main").map(({ text }) => text),
+    ).size <= 2;
   let best = { index: -1, score: 0 };
   lines.forEach(({ text, level, area }, index) => {
     if (area !== "main" || text.length > 200 || (!level && index > 300)) return;
     const named = overlap(text, subject) * Math.sqrt(overlap(withoutSite(titles[0] ?? ""), text));
-    const rank = level === 1 ? 0.6 : level && named > 0.5 ? 0.3 : named > 0.9 ? 0 : -1;
+    const rank =
+      level === 1 && h1sAreRare ? 0.6 : level && named > 0.5 ? 0.3 : named > 0.9 ? 0 : -1;
     const score = rank + named - (fold(text) === fold(site) ? 0.9 : 0);
     if (score > best.score) best = { index, score };
   });

@@ -2,6 +2,7 @@ import { addDays, fold } from "@city-events/core";
 import type { Element } from "domhandler";
 import type { Listed } from "../formats/listed";
 import { readMoment } from "../moments";
+import { splitLocation, type Place } from "../places";
 import { classesOf, proseOf } from "./html";
 import type { PageLine } from "./lines";
 import { mentionsIn, type Mentions } from "./mentions";
@@ -51,7 +52,19 @@ export function ownLines(page: Page, area: PageLine["area"] = "main"): PageLine[
   ];
 }
 
-/** The word rules read the details from the lines. Only a `<time>` tag states anything itself. */
+const PLACE_LABEL = /^(?:location|venue|where|lugar|d[oó]nde|ubicaci[oó]n)(?::\s*(.*))?$/i;
+
+/** A label's value follows its colon, or stands in the next cell. */
+function labelledPlace(lines: PageLine[]): Place {
+  const index = lines.findIndex(({ text, href }) => !href && PLACE_LABEL.test(text));
+  const label = lines[index];
+  const value = label && (PLACE_LABEL.exec(label.text)?.[1] || lines[index + 1]?.text);
+  return value && value.length <= DETAIL_LENGTH && !BUTTON.test(fold(value))
+    ? splitLocation(value)
+    : {};
+}
+
+/** The word rules read the details from the lines. Only a `<time>` tag or a label states any. */
 function printedEvent(title: string, lines: PageLine[], page: Page, url?: string): Listed {
   const dated = lines.find((line) => isDated(line, page));
   const stamp = readMoment(dated?.stamp, page);
@@ -64,6 +77,7 @@ function printedEvent(title: string, lines: PageLine[], page: Page, url?: string
       time: lines.some((line) => mentionsOf(line, page).times.length > 0) ? undefined : stamp.time,
     },
     details: () => ({
+      ...labelledPlace(lines),
       description: lines
         .map(({ text }) => text)
         .filter((text) => !BUTTON.test(fold(text)) || /^free$/i.test(text))
@@ -108,11 +122,10 @@ export function headlineEvent(page: Page): Listed | null {
   const source = [own, summary, beside].find((lines) => announces(lines, page));
   if (!source) return null;
   const lines = [...new Set([...source, ...own])];
-  return printedEvent(
-    title,
-    [...lines.filter(isDetail), ...lines.filter((line) => !isDetail(line))],
-    page,
+  const prose = lines.filter(
+    (line) => !isDetail(line) && (isDated(line, page) || mentionsOf(line, page).times.length > 0),
   );
+  return printedEvent(title, [...lines.filter(isDetail), ...prose], page);
 }
 
 function cardTitle(lines: PageLine[], page: Page): PageLine | undefined {
