@@ -1,5 +1,1 @@
-import { Screen } from "@/components/screen";
-
-export default function EditorRoute() {
-  return <Screen tab title="Editor" />;
-}
+export { EditorScreen as default } from "@/features/editor/editor-screen";

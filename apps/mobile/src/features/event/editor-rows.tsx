@@ -1,5 +1,66 @@
-import type { EventDetail } from "@city-events/core";
+import { hasEnded, type EventDetail } from "@city-events/core";
+import { router } from "expo-router";
+import { observer } from "mobx-react-lite";
+import { api } from "@/api";
+import { Row, RowGroup } from "@/components/rows";
+import { now } from "@/lib/clock";
+import { plural } from "@/lib/plural";
+import { session } from "@/store/session";
+import { useWithdrawal } from "@/store/use-withdrawal";
 
-export function EditorRows(_props: { event: EventDetail; onChanged: () => void }) {
-  return null;
+interface EditorRowsProps {
+  event: EventDetail;
+  onChanged: () => void;
 }
+
+export const EditorRows = observer(function EditorRows({ event, onChanged }: EditorRowsProps) {
+  const withdrawal = useWithdrawal(onChanged);
+  const { id, status, sold } = event;
+  if (!session.isEditor || status === "removed") return null;
+
+  const refunds = sold ? ` ${plural(sold, "ticket")} will be refunded.` : "";
+  const cancel = () =>
+    withdrawal.run({
+      title: "Cancel this event?",
+      message: `It will show as cancelled, for good.${refunds}`,
+      confirmLabel: "Yes, cancel it",
+      done: "Event cancelled",
+      send: () => api.editor.cancelEvent({ params: { id } }),
+    });
+  const remove = () =>
+    withdrawal.run({
+      title: "Remove this event?",
+      message: `It leaves the catalog, for good.${hasEnded(event, now()) ? "" : refunds}`,
+      confirmLabel: "Yes, remove it",
+      done: "Event removed",
+      send: () => api.editor.removeEvent({ params: { id } }),
+    });
+  return (
+    <RowGroup label="Editor">
+      <Row
+        icon="create-outline"
+        title="Edit event"
+        value={event.is_hosted ? `${sold} sold` : undefined}
+        onPress={() => router.push(`/editor/event?id=${id}`)}
+      />
+      {status === "live" && (
+        <Row
+          danger
+          icon="ban-outline"
+          title="Cancel event"
+          disabled={withdrawal.busy}
+          onPress={cancel}
+        />
+      )}
+      {status !== "pending" && (
+        <Row
+          danger
+          icon="trash-outline"
+          title="Remove event"
+          disabled={withdrawal.busy}
+          onPress={remove}
+        />
+      )}
+    </RowGroup>
+  );
+});

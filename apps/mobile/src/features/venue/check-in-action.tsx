@@ -1,5 +1,6 @@
-import type { VenueDetail } from "@city-events/core";
+import { pointOf, type VenueDetail } from "@city-events/core";
+import { CheckInButton } from "@/components/check-in-button";
 
-export function CheckInAction(_props: { venue: VenueDetail; onChanged: () => void }) {
-  return null;
+export function CheckInAction({ venue }: { venue: VenueDetail; onChanged: () => void }) {
+  return venue.status === "live" && pointOf(venue) ? <CheckInButton venueId={venue.id} /> : null;
 }

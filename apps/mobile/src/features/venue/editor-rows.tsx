@@ -1,5 +1,46 @@
-import type { VenueDetail } from "@city-events/core";
+import { pointOf, type VenueDetail } from "@city-events/core";
+import { router } from "expo-router";
+import { observer } from "mobx-react-lite";
+import { api } from "@/api";
+import { Row, RowGroup } from "@/components/rows";
+import { session } from "@/store/session";
+import { useWithdrawal } from "@/store/use-withdrawal";
 
-export function EditorRows(_props: { venue: VenueDetail; onChanged: () => void }) {
-  return null;
+interface EditorRowsProps {
+  venue: VenueDetail;
+  onChanged: () => void;
 }
+
+export const EditorRows = observer(function EditorRows({ venue, onChanged }: EditorRowsProps) {
+  const withdrawal = useWithdrawal(onChanged);
+  const { id, status } = venue;
+  if (!session.isEditor || status === "removed") return null;
+
+  const remove = () =>
+    withdrawal.run({
+      title: "Remove this venue?",
+      message: "Its coming events go with it, for good, and their tickets are refunded.",
+      confirmLabel: "Yes, remove it",
+      done: "Venue removed",
+      send: () => api.editor.removeVenue({ params: { id } }),
+    });
+  return (
+    <RowGroup label="Editor">
+      <Row
+        icon="create-outline"
+        title={pointOf(venue) ? "Edit venue" : "Place venue"}
+        value={venue.is_partner ? "Partner" : undefined}
+        onPress={() => router.push(`/editor/venue?id=${id}`)}
+      />
+      {status === "live" && (
+        <Row
+          danger
+          icon="trash-outline"
+          title="Remove venue"
+          disabled={withdrawal.busy}
+          onPress={remove}
+        />
+      )}
+    </RowGroup>
+  );
+});

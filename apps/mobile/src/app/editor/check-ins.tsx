@@ -1,0 +1,1 @@
+export { CheckInsScreen as default } from "@/features/editor/check-ins-screen";

@@ -1,0 +1,1 @@
+export { HostedScreen as default } from "@/features/editor/catalog-lists";

@@ -1,0 +1,1 @@
+export { PartnersScreen as default } from "@/features/editor/catalog-lists";

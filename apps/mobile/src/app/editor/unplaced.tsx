@@ -1,0 +1,1 @@
+export { UnplacedScreen as default } from "@/features/editor/catalog-lists";

@@ -1,0 +1,20 @@
+import { useState } from "react";
+import { checkIn } from "@/store/check-in";
+import { useAction } from "@/store/use-action";
+import { DetailAction } from "./button";
+
+export function CheckInButton({ venueId, eventId }: { venueId: string; eventId?: string }) {
+  const [done, setDone] = useState(false);
+  const { run, busy } = useAction(async () => {
+    if (await checkIn({ venue_id: venueId, event_id: eventId })) setDone(true);
+  });
+  return (
+    <DetailAction
+      icon={done ? "location" : "location-outline"}
+      label="Check in"
+      active={done}
+      busy={busy}
+      onPress={run}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { formatStart, type VenueCard, type VenueList } from "@city-events/core";
+import { router } from "expo-router";
+import { api } from "@/api";
+import { PagedList } from "@/components/paged-list";
+import { Row } from "@/components/rows";
+import { PinnedButton, Screen } from "@/components/screen";
+import { EmptyState } from "@/components/states";
+import { dotted } from "@/lib/card-facts";
+import { now } from "@/lib/clock";
+import { usePages } from "@/store/use-pages";
+
+export function HostedScreen() {
+  const pages = usePages("editor/hosted", api.editor.hosted, { persist: false });
+  return (
+    <Screen
+      title="Hosted events"
+      footer={<PinnedButton label="New event" onPress={() => router.push("/editor/event")} />}
+    >
+      <PagedList
+        grouped
+        pages={pages}
+        empty={
+          <EmptyState
+            icon="calendar-outline"
+            title="Nothing coming up"
+            note="Add a night that we host."
+          />
+        }
+      >
+        {({ id, title, starts_at, venue, sold, capacity }) => (
+          <Row
+            title={title}
+            note={dotted(formatStart(starts_at, now()), venue.name)}
+            value={capacity === null ? `${sold} sold` : `${sold} of ${capacity}`}
+            onPress={() => router.push(`/event/${id}`)}
+          />
+        )}
+      </PagedList>
+    </Screen>
+  );
+}
+
+const useVenues = (list: VenueList) =>
+  usePages(
+    `editor/${list}`,
+    ({ query }, options) => api.editor.venues({ query: { ...query, list } }, options),
+    { persist: false },
+  );
+
+function venueRow({ id, name, neighborhood, address }: VenueCard) {
+  return (
+    <Row
+      title={name}
+      note={dotted(neighborhood, address ?? "No address")}
+      onPress={() => router.push(`/editor/venue?id=${id}`)}
+    />
+  );
+}
+
+export function UnplacedScreen() {
+  return (
+    <Screen title="Venues to place">
+      <PagedList
+        grouped
+        pages={useVenues("unplaced")}
+        empty={
+          <EmptyState
+            icon="map-outline"
+            title="Every venue is on the map"
+            note="One with no coordinates would show here."
+          />
+        }
+      >
+        {venueRow}
+      </PagedList>
+    </Screen>
+  );
+}
+
+export function PartnersScreen() {
+  return (
+    <Screen
+      title="Partner venues"
+      footer={<PinnedButton label="New venue" onPress={() => router.push("/editor/venue")} />}
+    >
+      <PagedList
+        grouped
+        pages={useVenues("partners")}
+        empty={
+          <EmptyState
+            icon="business-outline"
+            title="No partners yet"
+            note="Edit a venue and mark it as a partner."
+          />
+        }
+      >
+        {venueRow}
+      </PagedList>
+    </Screen>
+  );
+}

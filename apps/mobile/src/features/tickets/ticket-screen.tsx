@@ -1,0 +1,109 @@
+import { formatCents, inFours, type Order } from "@city-events/core";
+import { router, useLocalSearchParams } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+import { View } from "react-native";
+import { plainRenderer, QrCodeSvg } from "react-native-qr-svg";
+import { api } from "@/api";
+import { Badge } from "@/components/badge";
+import { Button } from "@/components/button";
+import { Row, RowGroup } from "@/components/rows";
+import { ScrollScreen } from "@/components/screen";
+import { RowsSkeleton } from "@/components/skeletons";
+import { EmptyState, Loaded, StaleNotice } from "@/components/states";
+import { Text } from "@/components/text";
+import { dotted } from "@/lib/card-facts";
+import { useTickets } from "@/store/tickets";
+import { useResource } from "@/store/use-resource";
+import { EventHeading } from "./event-heading";
+
+const ASK_EVERY_MS = 3000;
+
+/** The order as the server has it, else as this device last saw it. A pending one is watched. */
+function useOrder(id: string) {
+  const tickets = useTickets();
+  const fresh = useResource(
+    `order/${id}`,
+    (signal) => api.tickets.order({ params: { id } }, { signal }),
+    {
+      persist: false,
+    },
+  );
+  const data = fresh.data ?? tickets.data?.items.find((order) => order.id === id);
+  const refreshOrder = useEffectEvent(fresh.refresh);
+  const refreshList = useEffectEvent(tickets.refresh);
+  const isPending = data?.status === "pending";
+  useEffect(() => {
+    if (!isPending) return;
+    const timer = setInterval(() => refreshOrder(), ASK_EVERY_MS);
+    return () => {
+      clearInterval(timer);
+      void refreshList();
+    };
+  }, [isPending]);
+  return { ...fresh, data };
+}
+
+function Code({ code, isTest }: { code: string; isTest: boolean }) {
+  return (
+    <View className="items-center gap-3 rounded-3xl bg-surface p-4">
+      <View>{isTest && <Badge label="Test ticket" tone="warning" />}</View>
+      {/* A scanner needs a white margin, in the dark theme too. */}
+      <View role="img" aria-label="Ticket QR code" className="rounded-2xl bg-white p-8">
+        <QrCodeSvg value={code} frameSize={189} renderer={plainRenderer} />
+      </View>
+      <Text selectable kind="heading" className="tracking-widest">
+        {inFours(code)}
+      </Text>
+      <Text kind="note" tone="muted" className="text-center">
+        Show this at the door. It opens without a connection.
+      </Text>
+    </View>
+  );
+}
+
+function Standing({ order }: { order: Order }) {
+  const { status, ticket_code, reason, amount_cents } = order;
+  if (ticket_code) return <Code code={ticket_code} isTest={order.is_test} />;
+  if (status === "pending") {
+    const note = "Your ticket will show here and in Profile. There is no need to pay again.";
+    return <EmptyState icon="hourglass-outline" title="Confirming your payment" note={note} />;
+  }
+  if (status === "refunded") {
+    const title = order.refund_due ? "Refund on its way" : amount_cents ? "Refunded" : "Cancelled";
+    return <EmptyState icon="arrow-undo-outline" title={title} note={reason ?? undefined} />;
+  }
+  return (
+    <EmptyState icon="alert-circle-outline" title="Payment failed" note={reason ?? undefined}>
+      <Button
+        look="accent"
+        label="Try again"
+        onPress={() => router.replace(`/checkout/${order.event_id}`)}
+      />
+    </EmptyState>
+  );
+}
+
+export function TicketScreen() {
+  const resource = useOrder(useLocalSearchParams<{ id: string }>().id);
+  return (
+    <ScrollScreen title="Ticket" refreshing={resource.refreshing} onRefresh={resource.pull}>
+      <Loaded resource={resource} skeleton={<RowsSkeleton />}>
+        {(order) => (
+          <>
+            <StaleNotice error={resource.error} />
+            <EventHeading event={order.event} />
+            <Standing order={order} />
+            <RowGroup>
+              <Row
+                title="Tickets"
+                value={dotted(`${order.qty}`, order.admitted > 0 && `${order.admitted} admitted`)}
+              />
+              <Row title="Total" value={formatCents(order.amount_cents)} />
+              <Row title="Open event" onPress={() => router.push(`/event/${order.event_id}`)} />
+            </RowGroup>
+          </>
+        )}
+      </Loaded>
+    </ScrollScreen>
+  );
+}

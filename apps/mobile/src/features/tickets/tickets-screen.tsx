@@ -1,0 +1,32 @@
+import { RowGroup } from "@/components/rows";
+import { ScrollScreen } from "@/components/screen";
+import { RowsSkeleton } from "@/components/skeletons";
+import { EmptyState, Loaded, StaleNotice } from "@/components/states";
+import { TicketRow } from "@/components/ticket-row";
+import { useTickets } from "@/store/tickets";
+
+export function TicketsScreen() {
+  const tickets = useTickets();
+  return (
+    <ScrollScreen title="Tickets" refreshing={tickets.refreshing} onRefresh={tickets.pull}>
+      {tickets.data && <StaleNotice error={tickets.error} />}
+      <Loaded resource={tickets} skeleton={<RowsSkeleton />}>
+        {({ items }) =>
+          items.length ? (
+            <RowGroup>
+              {items.map((order) => (
+                <TicketRow key={order.id} order={order} />
+              ))}
+            </RowGroup>
+          ) : (
+            <EmptyState
+              icon="ticket-outline"
+              title="No tickets yet"
+              note="Look for Hosted by us on Home."
+            />
+          )
+        }
+      </Loaded>
+    </ScrollScreen>
+  );
+}

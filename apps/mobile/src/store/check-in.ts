@@ -1,0 +1,42 @@
+import { api, OfflineError } from "@/api";
+import { locate, openSystemSettings } from "@/device/location";
+import { connection } from "./connection";
+import { confirm } from "./overlays";
+import { session } from "./session";
+import { toasts } from "./toasts";
+
+const NEEDS_CONNECTION = "Check-in needs a connection.";
+
+async function offerSettings() {
+  if (!openSystemSettings)
+    return toasts.fail("Check-in needs your location. Allow it in this browser's site settings.");
+  const agreed = await confirm({
+    title: "Check-in needs your location",
+    message: "Allow location for this app in Settings, then check in again.",
+    confirmLabel: "Open Settings",
+  });
+  if (agreed) await openSystemSettings();
+}
+
+/** Tells the user how it went, and resolves to whether they are checked in. */
+export async function checkIn(place: { venue_id: string; event_id?: string }): Promise<boolean> {
+  if (!connection.online) {
+    toasts.fail(NEEDS_CONNECTION);
+    return false;
+  }
+  const fix = await locate({ ask: true, precise: true });
+  if (fix.status !== "found") {
+    if (fix.status === "unavailable") toasts.fail("We couldn't find where you are. Try again.");
+    else await offerSettings();
+    return false;
+  }
+  try {
+    const { earned, points, tier } = await api.points.checkIn({ body: { ...place, ...fix.point } });
+    if (session.profile) session.setProfile({ ...session.profile, points, tier });
+    toasts.show(`Checked in. +${earned} points`);
+    return true;
+  } catch (error) {
+    toasts.fail(error instanceof OfflineError ? NEEDS_CONNECTION : error);
+    return false;
+  }
+}
