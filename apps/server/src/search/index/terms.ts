@@ -1,0 +1,112 @@
+import { categoryLabel, findNeighborhood, foldedWords } from "@city-events/core";
+import { LRUCache } from "lru-cache";
+import { plainSpellings } from "../text/spelling";
+import {
+  AMBIGUOUS,
+  ARTICLES,
+  conceptOf,
+  conceptsFor,
+  CUISINES,
+  EATING,
+  FILLER,
+  MOST_WORDS_IN_A_SAYING,
+} from "../text/vocabulary";
+import type { IndexedEvent, IndexedVenue } from "./items";
+import type { PlacedTerm } from "./lexicon";
+import { Field, NO_POSITION, placeOf } from "./postings";
+
+/** The sign keeps initials out of reach of prefixes and typos. */
+export const initialsTerm = (letters: string) => `.${letters}`;
+
+function conceptsAt(words: string[], from: number, field: Field): string[] {
+  const concepts = [];
+  let saying = "";
+  for (const word of words.slice(from, from + MOST_WORDS_IN_A_SAYING)) {
+    saying += word;
+    if (field === Field.topic || !AMBIGUOUS.has(saying)) concepts.push(...conceptsFor(saying));
+  }
+  return concepts;
+}
+
+function termsOf(text: string, field: Field): PlacedTerm[] {
+  return foldedWords(text).flatMap((word, position, words) =>
+    [word, ...plainSpellings(word), ...conceptsAt(words, position, field)].map(
+      (term) => [term, placeOf(field, position)] as const,
+    ),
+  );
+}
+
+const recent = new LRUCache<string, PlacedTerm[]>({ max: 4000 });
+
+/** For the texts that many items share. */
+function sharedTermsOf(text: string, field: Field): PlacedTerm[] {
+  const terms = recent.get(field + text) ?? termsOf(text, field);
+  recent.set(field + text, terms);
+  return terms;
+}
+
+const unplaced = (terms: string[], field: Field) =>
+  terms.map((term) => [term, placeOf(field, NO_POSITION)] as const);
+
+/** "Harbor Art Museum of Miami" is also HAMOM, HAMM and HAM. */
+function initialsOf(name: string): string[] {
+  const words = foldedWords(name);
+  const ways = [
+    words,
+    words.filter((word) => !FILLER.has(word) || word === "miami"),
+    words.filter((word) => !FILLER.has(word)),
+  ];
+  const initials = ways.map((way) => way.map((word) => word.charAt(0)).join(""));
+  return [...new Set(initials)].filter(({ length }) => length >= 3).map(initialsTerm);
+}
+
+function neighborhoodTerms({ neighborhood_id }: IndexedVenue): PlacedTerm[] {
+  const hood = findNeighborhood(neighborhood_id);
+  if (!hood) return [];
+  const words = sharedTermsOf(hood.name, Field.neighborhood).filter(([term]) => term[0] !== "#");
+  return [...words, ...unplaced([conceptOf(hood.id)], Field.neighborhood)];
+}
+
+/** The terms that a venue lends to each of its events. */
+export function hostTerms(venue: IndexedVenue): PlacedTerm[] {
+  return [
+    ...[venue.name, ...venue.aliases].flatMap((name) => termsOf(name, Field.venue)),
+    ...unplaced(initialsOf(venue.name), Field.venue),
+    ...neighborhoodTerms(venue),
+  ];
+}
+
+export function venueTerms(venue: IndexedVenue): PlacedTerm[] {
+  const described = [
+    ...termsOf(venue.name, Field.name),
+    ...venue.tags.flatMap((tag) => sharedTermsOf(tag, Field.topic)),
+  ];
+  const servesFood = described.some(([term]) => CUISINES.has(term));
+  // The city, state and ZIP code would match everything.
+  const street = (venue.address ?? "").replace(/,[^,]*,\s*(?:FL|Florida)\b.*$/i, "");
+  return [
+    ...described,
+    ...unplaced(servesFood ? EATING : [], Field.topic),
+    ...venue.aliases.flatMap((alias) => termsOf(alias, Field.alias)),
+    ...unplaced(initialsOf(venue.name), Field.alias),
+    ...neighborhoodTerms(venue),
+    ...termsOf(street, Field.address),
+  ];
+}
+
+export function eventTerms(event: IndexedEvent): PlacedTerm[] {
+  const topics = [...event.tags];
+  if (event.category !== "other") topics.push(categoryLabel(event.category));
+  if (/^(?:free|gratis|no cover)\b/i.test(event.price_text ?? "")) topics.push("free");
+  return [
+    ...termsOf(event.title, Field.name),
+    ...topics.flatMap((topic) => sharedTermsOf(topic, Field.topic)),
+  ];
+}
+
+/** One bit for each word that must be typed for a name to be whole. */
+export function nameBits(name: string): number {
+  const words = foldedWords(name).slice(0, NO_POSITION);
+  const bits = words.reduce((sum, word, at) => (ARTICLES.has(word) ? sum : sum | (1 << at)), 0);
+  return bits || (1 << words.length) - 1;
+}

@@ -1,0 +1,56 @@
+import { fold } from "@city-events/core";
+import type SearchableMap from "minisearch/SearchableMap";
+
+/** Folded and run together, so that spacing makes no difference. */
+export const squash = (text: string) => fold(text).replaceAll(" ", "");
+
+/** Numbers are never forgiven: 107 is not 108. */
+export function typosAllowed(word: string): number {
+  if (word.length < 4 || /^\d/.test(word)) return 0;
+  return word.length < 8 ? 1 : 2;
+}
+
+/** The word, and what its singular or plural may be in English or Spanish. */
+export function formsOf(word: string): string[] {
+  if (word.length < 2) return [word];
+  const forms = [word, `${word}s`];
+  if (/(?:[sxzlrnd]|[cs]h)$/.test(word) && word.length > 2) forms.push(`${word}es`);
+  if (word.endsWith("y")) forms.push(`${word.slice(0, -1)}ies`);
+  if (word.length > 2 && /[^s]s$/.test(word)) forms.push(word.slice(0, -1));
+  if (word.length > 4 && /(?:[sxzlrnd]|[cs]h)es$/.test(word)) forms.push(word.slice(0, -2));
+  if (word.length > 4 && word.endsWith("ies")) forms.push(`${word.slice(0, -3)}y`);
+  return forms;
+}
+
+/** The word with each pair of neighbouring letters swapped. */
+export function swapsOf(word: string): string[] {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, at) => word.slice(0, at) + word.charAt(at + 1) + word.charAt(at) + word.slice(at + 2),
+  );
+}
+
+/** The keys that `word` may be a slip for, each with its number of typos. A swap is one typo. */
+export function nearKeys(keys: SearchableMap, word: string): Map<string, number> {
+  const allowed = typosAllowed(word);
+  const near = new Map<string, number>();
+  if (allowed === 0) return near;
+  for (const [key, [, typos]] of keys.fuzzyGet(word, 1)) near.set(key, typos);
+  for (const swapped of swapsOf(word)) if (keys.has(swapped)) near.set(swapped, 1);
+  if (allowed === 1 || [...near.values()].includes(1)) return near;
+  for (const key of keys.fuzzyGet(word, 2).keys()) near.set(key, near.get(key) ?? 2);
+  if (near.size > 0) return near;
+  for (const swapped of swapsOf(word))
+    for (const key of keys.fuzzyGet(swapped, 1).keys()) near.set(key, 2);
+  return near;
+}
+
+const LETTER_FOR_DIGIT: Record<string, string> = { 0: "o", 1: "l", 3: "e", 4: "a", 5: "s" };
+
+/** How a stylised word is said: "f4ble" as "fable", "studio54" as "studio" and "54". */
+export function plainSpellings(word: string): string[] {
+  if (!/\d/.test(word) || !/[a-z]/.test(word)) return [];
+  if (!/[a-z]\d+[a-z]/.test(word)) return word.match(/\d+|[a-z]{3,}/g) ?? [];
+  const spelled = word.replace(/\d/g, (digit) => LETTER_FOR_DIGIT[digit] ?? digit);
+  return [spelled, spelled.replace(/(.)\1/g, "$1")];
+}
