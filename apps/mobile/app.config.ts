@@ -1,7 +1,18 @@
 import type { ExpoConfig } from "expo/config";
+import { appId, appleTeamId, firebase, linkHost, mapsKey } from "./config/settings.js";
 
-const APP_ID = process.env.APP_ID ?? "com.example.cityevents";
-const MAPS_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const LIGHT = "#f4f5f7";
+const DARK = "#131519";
+
+// Firebase needs frameworks on iOS, and static ones only work with it through CocoaPods.
+const crashReports: NonNullable<ExpoConfig["plugins"]> = [
+  ["@react-native-firebase/app", { ios: { disableSPM: true } }],
+  "@react-native-firebase/crashlytics",
+  [
+    "expo-build-properties",
+    { ios: { useFrameworks: "static", forceStaticLinking: ["RNFBApp", "RNFBCrashlytics"] } },
+  ],
+];
 
 const config: ExpoConfig = {
   name: "City Events",
@@ -10,19 +21,56 @@ const config: ExpoConfig = {
   version: "0.1.0",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: APP_ID, usesAppleSignIn: true },
-  android: { package: APP_ID },
-  web: { output: "single" },
+  icon: "./assets/icon.png",
+  ios: {
+    bundleIdentifier: appId,
+    appleTeamId,
+    usesAppleSignIn: true,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+    googleServicesFile: firebase.ios,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/monochrome-icon.png",
+      backgroundColor: DARK,
+    },
+    intentFilters: linkHost
+      ? [
+          {
+            action: "VIEW",
+            autoVerify: true,
+            category: ["BROWSABLE", "DEFAULT"],
+            data: { scheme: "https", host: linkHost, path: "/sign-in" },
+          },
+        ]
+      : undefined,
+    googleServicesFile: firebase.android,
+    allowBackup: false,
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+  },
+  web: { output: "single", favicon: "./assets/icon.png" },
   experiments: { typedRoutes: true, reactCompiler: true },
-  extra: { hasGoogleMaps: !!MAPS_KEY },
+  extra: { hasGoogleMaps: !!mapsKey },
   plugins: [
     "expo-router",
     "expo-font",
     "expo-image",
     "expo-apple-authentication",
-    "expo-notifications",
+    ["expo-notifications", { icon: "./assets/monochrome-icon.png", color: DARK }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/adaptive-icon.png",
+        imageWidth: 220,
+        backgroundColor: LIGHT,
+        dark: { backgroundColor: DARK },
+      },
+    ],
     "@react-native-community/datetimepicker",
-    ["react-native-maps", { androidGoogleMapsApiKey: MAPS_KEY }],
+    ["react-native-maps", { androidGoogleMapsApiKey: mapsKey }],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-location",
@@ -30,6 +78,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: "Your location finds plans near you and confirms check-ins.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        motionUsagePermission: false,
       },
     ],
     [
@@ -43,6 +92,7 @@ const config: ExpoConfig = {
     [
       "expo-share-intent",
       {
+        iosShareExtensionName: "City Events Share",
         iosActivationRules: {
           NSExtensionActivationSupportsText: true,
           NSExtensionActivationSupportsWebURLWithMaxCount: 1,
@@ -53,6 +103,8 @@ const config: ExpoConfig = {
         androidMultiIntentFilters: ["image/*"],
       },
     ],
+    "./config/with-share-caption",
+    ...(firebase.android || firebase.ios ? crashReports : []),
   ],
 };
 

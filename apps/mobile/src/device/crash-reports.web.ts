@@ -1,0 +1,2 @@
+/** Crashlytics has no browser half. */
+export function startCrashReports() {}
