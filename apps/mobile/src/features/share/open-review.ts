@@ -1,0 +1,25 @@
+import { SHARE_LIMITS } from "@city-events/core";
+import { router } from "expo-router";
+import { isEmptyShare, type SharedContent } from "@/lib/shared-content";
+import { openShares } from "@/store/open-shares";
+import type { ShareReview } from "@/store/share-review";
+import { toasts } from "@/store/toasts";
+
+export const reviewHref = ({ id }: ShareReview) => `/share/${id}` as const;
+
+/** Leads from the system's share sheet to the review, or to Add event when it needs a hand. */
+export function openShared(content: SharedContent) {
+  const shares = openShares();
+  if (isEmptyShare(content)) return router.navigate("/add?from=empty-share");
+  const { images, textCharacters } = SHARE_LIMITS;
+  if (content.images.length > images || content.text.length > textCharacters) {
+    shares.gather(content);
+    return router.navigate("/add");
+  }
+  const review = shares.startOnce(content);
+  if (review) return router.navigate(reviewHref(review));
+  toasts.show("You already shared this.", {
+    label: "Read again",
+    onPress: () => router.push(reviewHref(shares.start(content))),
+  });
+}

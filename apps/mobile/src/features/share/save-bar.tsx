@@ -1,0 +1,87 @@
+import { CollectionName } from "@city-events/core";
+import { router } from "expo-router";
+import { observer } from "mobx-react-lite";
+import { useState } from "react";
+import { Keyboard, View } from "react-native";
+import { Button } from "@/components/button";
+import { CollectionChoices } from "@/components/collection-choices";
+import { PinnedBar } from "@/components/screen";
+import { Sheet } from "@/components/sheet";
+import { plural } from "@/lib/plural";
+import { openShares } from "@/store/open-shares";
+import { saved } from "@/store/saved";
+import type { ShareReview } from "@/store/share-review";
+import { toasts } from "@/store/toasts";
+import { useAction } from "@/store/use-action";
+
+function outcomeInWords({ saved: count, created }: { saved: number; created: number }) {
+  const head = count > 1 ? `Saved ${count} events.` : "Saved.";
+  if (created === 0) return head;
+  const subject = count === 1 ? "It is" : `${created} ${created === 1 ? "is" : "are"}`;
+  return `${head} ${subject} private until approved.`;
+}
+
+/** The collection to save into, beside Save. */
+export const SaveBar = observer(function SaveBar({ review }: { review: ShareReview }) {
+  const [isChoosing, setChoosing] = useState(false);
+  const [typedName, setTypedName] = useState("");
+  const { collections, sync, addCollection } = saved();
+  const collection = collections.find(({ id }) => id === review.choices.collectionId);
+  const count = review.ticked.length;
+
+  const save = useAction(async () => {
+    Keyboard.dismiss();
+    // A collection made a moment ago may still be on its way to the server.
+    if (collection) await sync.flush();
+    const outcome = await review.save(collection?.id ?? null);
+    if (outcome.saved > 0) void sync.refresh();
+    if (outcome.refused > 0) {
+      const done = outcome.saved > 0 ? `Saved ${outcome.saved}. ` : "";
+      return toasts.fail(`${done}${plural(outcome.refused, "event needs", "events need")} a fix.`);
+    }
+    toasts.show(outcomeInWords(outcome));
+    router.dismissTo("/saved");
+    openShares().close(review);
+  });
+
+  function finishChoosing() {
+    const name = CollectionName.safeParse(typedName).data;
+    if (name) review.chooseCollection(addCollection(name));
+    setTypedName("");
+    setChoosing(false);
+  }
+
+  return (
+    <PinnedBar>
+      <View className="flex-row gap-2">
+        <Button
+          icon="albums-outline"
+          label={collection?.name ?? "Collection"}
+          accessibilityLabel={`Collection: ${collection?.name ?? "none"}`}
+          className="min-h-12 max-w-1/2"
+          onPress={() => setChoosing(true)}
+        />
+        <Button
+          look="accent"
+          label={review.drafts.length > 1 && count ? `Save ${plural(count, "event")}` : "Save"}
+          className="min-h-12 flex-1"
+          busy={save.busy}
+          disabled={count === 0 || !review.reading.isDone}
+          onPress={save.run}
+        />
+      </View>
+      <Sheet open={isChoosing} title="Save to a collection" onClose={finishChoosing}>
+        <CollectionChoices
+          single
+          selected={collection ? [collection.id] : []}
+          onDraftName={setTypedName}
+          onChange={([id = null]) => {
+            review.chooseCollection(id);
+            setTypedName("");
+            setChoosing(false);
+          }}
+        />
+      </Sheet>
+    </PinnedBar>
+  );
+});
