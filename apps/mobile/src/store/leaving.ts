@@ -23,7 +23,7 @@ export async function signOut() {
   await Promise.all([api.auth.signOut().catch(() => {}), session.leave("everything")]);
 }
 
-export async function deleteAccount() {
+export async function closeAccount() {
   const { scope } = session;
   const agreed = await confirm({
     title: "Delete your account?",

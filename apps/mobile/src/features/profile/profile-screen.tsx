@@ -10,7 +10,7 @@ import { StaleNotice } from "@/components/states";
 import { Text } from "@/components/text";
 import { plural } from "@/lib/plural";
 import { useFriends, useInbox } from "@/store/friends";
-import { deleteAccount, signOut } from "@/store/leaving";
+import { closeAccount, signOut } from "@/store/leaving";
 import { session } from "@/store/session";
 import { useAction } from "@/store/use-action";
 import { useFreshening } from "@/store/use-resource";
@@ -46,7 +46,7 @@ export const ProfileScreen = observer(function ProfileScreen() {
   const { profile } = session;
   const [editing, setEditing] = useState(false);
   const leaving = useAction(signOut);
-  const deleting = useAction(deleteAccount);
+  const deleting = useAction(closeAccount);
   useFreshening(session.refreshProfile);
   if (!profile) return null;
 
