@@ -55,6 +55,18 @@ export function splitLocation(location: string): Place {
   return NOWHERE.test(fold(first)) ? { address } : { venue_name: first, address };
 }
 
+/** Without lines such as "Location: sent by DM", which would be taken for a venue. */
+export function withoutWithheldPlace(prose: string): string {
+  const withheld = (line: string) =>
+    line.length < 120 &&
+    NOWHERE.test(fold(line).replace(/^(?:location|venue|where|lugar) /, "")) &&
+    !line.startsWith("http");
+  return prose
+    .split("\n")
+    .filter((line) => !withheld(line))
+    .join("\n");
+}
+
 function coordinatesOf(place: Json): Place["coordinates"] {
   for (const holder of [
     place,

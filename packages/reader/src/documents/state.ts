@@ -6,6 +6,7 @@ import type { Moment } from "./moments";
 import { proseOf } from "./page/html";
 import type { Page } from "./page/page";
 import { mentionsOf } from "./page/printed";
+import { withoutWithheldPlace } from "./places";
 
 /** Sites keep their winter offset all year, or call local time UTC. What visitors see settles it. */
 function trustsPrinted({ printed, time }: Moment, from: Listed["from"], page: Page): boolean {
@@ -53,6 +54,6 @@ export function state(event: Listed, page: Page): StatedEvent {
     ...details,
     ticket_url: link(ticket_url) ?? link(event.url),
     image_url: link(image_url),
-    description: description && proseOf(description),
+    description: description && withoutWithheldPlace(proseOf(description)),
   };
 }

@@ -68,9 +68,16 @@ test("a winter offset in summer yields to the printed time", async () => {
 test.each(["Miami, Florida", "Lyon, France", "TBA", "Address sent by DM"])(
   "%s is no venue",
   async (name) => {
-    expect(await eventsIn(jsonLd(node({ location: { name } })))).toEqual([
-      "Cumbia Club | 2027-03-05 | 22:00 | -",
-    ]);
+    expect(
+      await eventsIn(
+        jsonLd(
+          node({
+            location: { name },
+            description: `Location: ${name.startsWith("Address") ? name : "TBA"}`,
+          }),
+        ),
+      ),
+    ).toEqual(["Cumbia Club | 2027-03-05 | 22:00 | -"]);
   },
 );
 

@@ -4,7 +4,7 @@ import { cleanLink } from "../../links";
 import { UnreadableInput, type StatedEvent } from "../../types";
 import { comingEvents, MOST_EVENTS } from "../choose";
 import { proseOf } from "../page/html";
-import { splitLocation } from "../places";
+import { splitLocation, withoutWithheldPlace } from "../places";
 import { whenOf } from "../state";
 
 /** Long enough to reach the next date of a yearly entry. */
@@ -40,6 +40,8 @@ export function calendarEvents(text: string, { now, zone }: CalendarOptions): St
       ...splitLocation(entry.location),
       coordinates: entry.geo ?? undefined,
       ticket_url: cleanLink(entry.url) ?? undefined,
-      description: proseOf([entry.description, ...entry.categories].join("\n")),
+      description: withoutWithheldPlace(
+        proseOf([entry.description, ...entry.categories].join("\n")),
+      ),
     }));
 }

@@ -33,7 +33,7 @@ export function isHtml(text: string): boolean {
   const opensWithTag = /^\s*<(?:!|\?xml|[a-z][a-z\d]*(?:\s+[\w:-]+=|\s*>))/i.test(text);
   const start = text.slice(0, 20_000);
   return opensWithTag
-    ? /<\/[a-z]|<(?:html|meta|div)\b/i.test(start)
+    ? /<\/[a-z]|<(?:!doctype|html|head|meta|div|script)\b/i.test(start)
     : /<(?:!doctype html|html[\s>])/i.test(start);
 }
 

@@ -78,7 +78,7 @@ export function openPage(html: string, options: PageOptions): Page {
     meta.get("twitter:title"),
     DomUtils.textContent(named("title")[0] ?? []),
   ]
-    .map((title) => squeeze(proseOf(title ?? "")))
+    .map((title) => squeeze(proseOf(title ?? "")).slice(0, 300))
     .filter(Boolean);
 
   const { lines, ranges } = visibleLines(root, elements);
