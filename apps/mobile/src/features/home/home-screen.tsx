@@ -1,6 +1,7 @@
 import { CITY } from "@city-events/core";
 import { router } from "expo-router";
 import { View } from "react-native";
+import { AddEventButton } from "@/components/add-event-button";
 import { IconButton } from "@/components/button";
 import { QuizBanner } from "@/components/quiz-banner";
 import { ScrollScreen } from "@/components/screen";
@@ -34,6 +35,7 @@ export function HomeScreen() {
       className="gap-6 pt-1"
       actions={
         <>
+          <AddEventButton />
           <IconButton
             icon="mail-outline"
             label="Invites"

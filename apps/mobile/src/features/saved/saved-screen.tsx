@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { observer } from "mobx-react-lite";
 import { View } from "react-native";
+import { AddEventButton } from "@/components/add-event-button";
 import { Button } from "@/components/button";
 import { Screen } from "@/components/screen";
 import { EmptyState } from "@/components/states";
@@ -13,7 +14,7 @@ import { SavedList } from "./saved-list";
 export const SavedScreen = observer(function SavedScreen() {
   const { favorites } = saved();
   return (
-    <Screen tab title="Saved">
+    <Screen tab title="Saved" actions={<AddEventButton />}>
       <SavedList
         tab
         favorites={favorites}
