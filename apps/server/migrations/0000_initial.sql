@@ -89,6 +89,31 @@ CREATE TABLE "invites" (
 	CONSTRAINT "invites_event_id_from_id_to_id_unique" UNIQUE("event_id","from_id","to_id")
 );
 --> statement-breakpoint
+CREATE TABLE "imported_items" (
+	"import_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"item_id" uuid NOT NULL,
+	"before" jsonb,
+	"after" jsonb NOT NULL,
+	"withdrawn" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "imported_items_import_id_kind_item_id_pk" PRIMARY KEY("import_id","kind","item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"serial" serial NOT NULL,
+	"kind" text NOT NULL,
+	"file_name" text NOT NULL,
+	"created" integer DEFAULT 0 NOT NULL,
+	"updated" integer DEFAULT 0 NOT NULL,
+	"skipped" integer DEFAULT 0 NOT NULL,
+	"refused" integer DEFAULT 0 NOT NULL,
+	"venues_created" integer DEFAULT 0 NOT NULL,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"undone_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "devices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -244,6 +269,8 @@ ALTER TABLE "friendships" ADD CONSTRAINT "friendships_b_id_profiles_id_fk" FOREI
 ALTER TABLE "invites" ADD CONSTRAINT "invites_from_id_profiles_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_to_id_profiles_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_items" ADD CONSTRAINT "imported_items_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_created_by_profiles_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_hash_sessions_token_hash_fk" FOREIGN KEY ("session_hash") REFERENCES "public"."sessions"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -274,6 +301,7 @@ CREATE INDEX "attendance_user_id_index" ON "attendance" USING btree ("user_id");
 CREATE INDEX "friendships_b_id_index" ON "friendships" USING btree ("b_id");--> statement-breakpoint
 CREATE INDEX "invites_to_id_created_at_index" ON "invites" USING btree ("to_id","created_at");--> statement-breakpoint
 CREATE INDEX "invites_from_id_index" ON "invites" USING btree ("from_id");--> statement-breakpoint
+CREATE INDEX "imported_items_item_id_index" ON "imported_items" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "devices_session_hash_index" ON "devices" USING btree ("session_hash");--> statement-breakpoint
 CREATE INDEX "profiles_handle_index" ON "profiles" USING btree ("handle" text_pattern_ops);--> statement-breakpoint
