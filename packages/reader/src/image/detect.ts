@@ -6,7 +6,8 @@ const TEXT_PIXEL = 0.3;
 const TEXT_BOX = 0.5;
 /** The model marks the core of each line. This grows it back. */
 const UNCLIP = 1.6;
-const PAD = 1;
+/** More at the ends, where a first or last letter is often left out. */
+const END_MARGIN = 1.35;
 const STRIDE = 32;
 /** ImageNet's, in the order of the planes. */
 const MEAN = [0.485, 0.456, 0.406];
@@ -88,7 +89,7 @@ export async function detect(image: Raster, scale: number): Promise<Box[]> {
     const margin = (UNCLIP * long * high) / (long + high);
     boxes.push({
       ...core,
-      width: core.width + margin * (long > high ? PAD : 1),
+      width: core.width + margin * (long > high ? END_MARGIN : 1),
       height: core.height + margin,
     });
   }

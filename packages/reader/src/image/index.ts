@@ -2,7 +2,7 @@ import type { ImageFormat } from "../sniff";
 import type { Evidence, ImagePoster, Region } from "../types";
 import { decode } from "./decode";
 import { loadLexicon } from "./lexicon";
-import { inReadingOrder, levelled, regionOf, spelledLines } from "./lines";
+import { inReadingOrder, levelled, paragraphs, regionOf, spelledLines } from "./lines";
 import { loadModels } from "./models";
 import { readText } from "./ocr";
 import { loadQrReader, qrLinks } from "./qr";
@@ -38,6 +38,6 @@ export async function readImage(
   const lines = inReadingOrder(joinStacks(levelled(screen?.lines ?? spelled)));
   const flyer: Evidence = { input, stated: [], lines, image: about };
   if (!screen?.caption.length) return [flyer];
-  const caption = screen.caption.map(({ text }) => text).join(" ");
-  return [flyer, { ...flyer, lines: [{ text: caption }], isCaption: true }];
+
+  return [flyer, { ...flyer, lines: paragraphs(screen.caption), isCaption: true }];
 }

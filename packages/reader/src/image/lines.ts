@@ -1,5 +1,5 @@
 import { type Box, bottomOf, leftOf, likeness, placeOf, rightOf, topOf, unionOf } from "../boxes";
-import type { Region } from "../types";
+import type { Line, Region } from "../types";
 import { spelledShare } from "./lexicon";
 import type { ReadLine } from "./recognize";
 import { repair } from "./repair";
@@ -44,6 +44,21 @@ export function levelled(lines: PlacedLine[]): PlacedLine[] {
     const { along, below } = placeOf(line.box, { x: 0, y: 0, width: 0, height: 0, angle: tilt });
     return { ...line, box: { ...line.box, x: along, y: below, angle: line.box.angle - tilt } };
   });
+}
+
+/** Screen text as it was typed: a line that ran to the margin goes on in the next. */
+export function paragraphs(lines: PlacedLine[]): Line[] {
+  const widest = Math.max(...lines.map(({ box }) => box.width));
+  const texts = lines.map(({ text, box }, index) => {
+    const next = lines[index + 1]?.box;
+    const wraps =
+      next && box.width > 0.75 * widest && placeOf(next, box).gapAcross < 0.7 * box.height;
+    return text + (wraps ? " " : "\n");
+  });
+  return texts
+    .join("")
+    .split("\n")
+    .map((text) => ({ text }));
 }
 
 /** Top to bottom, and left to right within a row. */

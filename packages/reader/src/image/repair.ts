@@ -1,5 +1,7 @@
 import { distance } from "fastest-levenshtein";
 import { MONTH, MONTHS, WEEKDAY, WEEKDAYS } from "../words/calendar-words";
+import { isShouted, readableCase } from "../words/casing";
+import { EVENT_WORDS, PLACE_WORDS } from "../words/lists";
 import { rarity } from "./lexicon";
 
 const DIGITS: Record<string, string> = {
@@ -14,17 +16,19 @@ const DIGITS: Record<string, string> = {
 };
 const asDigits = (text: string) =>
   text.replace(/[oOlIiSBZ]/g, (letter) => DIGITS[letter] ?? letter);
-const CALENDAR_WORDS = [...MONTHS.keys(), ...WEEKDAYS.keys()].filter((word) => word.length >= 6);
+const EXPECTED_WORDS = [
+  ...[...MONTHS.keys(), ...WEEKDAYS.keys()].filter((word) => word.length >= 6),
+  ...[...EVENT_WORDS, ...PLACE_WORDS].filter((word) => word.length >= 8),
+];
 const both = (source: string) => new RegExp(source, "gi");
 
-function nearestCalendarWord(word: string): string {
+function nearestExpectedWord(word: string): string {
   const lower = word.toLowerCase();
-  const slips = word.length >= 8 ? 2 : 1;
+
   const isWord = rarity(lower) ?? rarity(lower.replace(/s$/, ""));
-  const meant = isWord
-    ? undefined
-    : CALENDAR_WORDS.find((known) => distance(known, lower) <= slips);
-  return meant ? meant.toUpperCase() : word;
+  const meant = isWord ? undefined : EXPECTED_WORDS.find((known) => distance(known, lower) === 1);
+  if (!meant) return word;
+  return isShouted(word) ? meant.toUpperCase() : readableCase(meant);
 }
 
 /** What OCR gets wrong in ways that the neighbouring characters give away. In order. */
@@ -53,7 +57,8 @@ const REPAIRS: [RegExp, (match: string, ...groups: string[]) => string][] = [
     ),
     asDigits,
   ],
-  [/(?<![a-zA-Z\d])S(?=\d{1,3}(?![\da-zA-Z]))/g, () => "$"],
+  [/(?<![a-zA-Z\d])S(?=\d{1,3}(?![\da-zA-Z]))(?!1,)/g, () => "$"],
+  [/(?<=\blive) [O0Q] /gi, () => " @ "],
   [both(String.raw`(?<![a-z])(${WEEKDAY})(?=${MONTH}(?![a-z]))`), (day) => `${day} `],
   [
     /(?<=[a-z]{3})(?=\d)(?!\w*[./@]\w*[a-z]{2})|(?<=\d(?:st|nd|rd|th|[ap]m))(?=\d|[a-z]{3})(?<!\dst(?=r|a)|\dth(?=u|e))/gi,
@@ -65,8 +70,11 @@ const REPAIRS: [RegExp, (match: string, ...groups: string[]) => string][] = [
   ],
   [/(?<=[\p{L}!]{2}) ?([&+]) ?(?=\p{L})/gu, (_, mark) => ` ${mark} `],
   [/(?<=\p{L})([,:])(?=\p{L})|(?<=\p{L})(?=\()|(?<=\))(?=\p{L})/gu, (mark) => `${mark} `],
-  [/(?<=\d|[ap]m|th) [Il] | [Il] (?=[\d$])|(?<=\S) -(?=\p{L})/giu, () => " | "],
-  [/\p{L}{5,}/gu, nearestCalendarWord],
+  [
+    /(?<=\d|[ap]m|th) [Il] | [Il] (?=[\d$])|(?<=[A-Z]{4}) I (?=[A-Z]{4})(?<=[A-Z]{3,20} [A-Z]{3,20} I )|(?<=\S) -(?=\p{L})/giu,
+    () => " | ",
+  ],
+  [/\p{L}{5,}/gu, nearestExpectedWord],
   // A month that lost its first letter at the edge of a box
   [/\b(?:une|uly|pril)(?= \d)/gi, (rest) => (/pril/i.test(rest) ? "APRIL" : `J${rest}`)],
 ];

@@ -148,7 +148,10 @@ export function takeApart(image: Raster, all: PlacedLine[]): Screen | null {
     : display && buttons.length > 0
       ? spaceBetween(chrome, display, image)
       : null;
-  if (!flyer) return { flyer, lines: content, caption: [] };
+  if (!flyer)
+    return display
+      ? { flyer, lines: content, caption: [] }
+      : { flyer, lines: [], caption: content };
 
   const inside = (isPicture ? all : content).filter((line) => holds(flyer, line));
   const around = content.filter((line) => !holds(flyer, line) && !POSTED_ON.test(plain(line.text)));

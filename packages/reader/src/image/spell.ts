@@ -8,7 +8,7 @@ const WIDE_GAP = 4.5;
 const BETWEEN_DIGITS = -1.5;
 const NARROW_GAP = -2.5;
 const LEAST_ODDS = -6;
-const COST = { rarity: 0.5, unlisted: 5, unlistedLetter: 0.7, runnerUp: 2 };
+const COST = { rarity: 0.5, unlisted: 5, unlistedLetter: 0.7, runnerUp: 2, hunch: 2 };
 const LONGEST_WORD = 24;
 
 const isLetter = ({ character }: Glyph) => /[\p{L}'’]/u.test(character);
@@ -61,7 +61,9 @@ function intoWords(glyphs: Glyph[], odds: number[]): string {
     for (let from = to - 1; from >= Math.max(0, to - LONGEST_WORD); from--) {
       const { word, cost: own, isListed } = asWord(glyphs.slice(from, to));
       const [before = cheapest, here = 0] = [best[from], odds[from]];
-      const cost = before.cost + own + inside + (from ? softplus(-here) : 0);
+      const isCutOnHunch = !isListed && ((from > 0 && here < 0) || (odds[to] ?? 0) < 0);
+      const cost =
+        before.cost + own + inside + (from ? softplus(-here) : 0) + (isCutOnHunch ? COST.hunch : 0);
       // Two names are never run together against the evidence.
       if (cost < cheapest.cost && (isListed || strongest < 1))
         cheapest = { cost, text: `${before.text} ${word}` };

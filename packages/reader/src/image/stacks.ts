@@ -68,8 +68,8 @@ function joinPlaces(lines: PlacedLine[]): PlacedLine[] {
         below > upper.box.height / 2 && gapAlong < 0 && gapAcross < 0.6 * upper.box.height;
       const isShortName =
         wordsOf(upper.text).length <= 2 &&
-        !/\d/.test(upper.text) &&
-        likeness(line.box.height, upper.box.height) > 0.75;
+        !/\d|\b(?:in|of|the|de)$/i.test(upper.text) &&
+        likeness(line.box.height, upper.box.height) > (/'s$/i.test(upper.text) ? 0.4 : 0.75);
       return (
         isUnder &&
         result.has(line) &&

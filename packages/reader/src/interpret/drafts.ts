@@ -47,11 +47,13 @@ export function eachField(choices: (field: FieldName) => Choice[]): Record<Field
 }
 
 /** Reads passages that are all about one event. */
-export function draftFrom(passages: Passage[], context: Context): Draft {
+export function draftFrom(passages: Passage[], context: Context, isRow = false): Draft {
   const venues = chooseVenue(passages, context);
   return {
     ...chooseWhen(passages, context),
-    title: (passages[0]?.placed ? titlesOnFlyer : titlesInText)(passages, chosen(venues)),
+    title: passages[0]?.placed
+      ? titlesOnFlyer(passages, chosen(venues), isRow)
+      : titlesInText(passages, chosen(venues)),
     venue_name: venues,
     address: chooseAddress(passages),
     price_text: choosePrice(passages),

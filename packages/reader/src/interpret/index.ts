@@ -2,8 +2,9 @@ import type { EventCandidate, Evidence, Line, ReadOptions } from "../types";
 import { toCandidate } from "./candidates";
 import { contextFor } from "./context";
 import { type Draft, draftFrom, draftFromStated } from "./drafts";
+import { withDayNumbers } from "./day-numbers";
 import { draftsFrom } from "./line-ups";
-import { mergeInputs } from "./merge";
+import { mergeInputs, withCaption } from "./merge";
 import { type Passage, toPassages } from "./passages";
 
 const QR_LINK_SCORE = 3;
@@ -34,7 +35,7 @@ function writtenDrafts(
     score: QR_LINK_SCORE,
     origin: { input, from: "qr" as const, text: value },
   }));
-  return draftsFrom(passages, context).map((draft) => ({
+  return draftsFrom(withDayNumbers(passages, context), context).map((draft) => ({
     ...draft,
     ticket_url: [...qrLinks, ...draft.ticket_url],
     poster: image?.poster ?? (imageUrl ? { url: imageUrl } : null),
@@ -51,5 +52,9 @@ export function interpret(share: Evidence[], options: ReadOptions): EventCandida
       ? statedDrafts(evidence, options)
       : writtenDrafts(evidence, passages[index] ?? [], passages.flat(), options),
   );
+  for (const [index, { isCaption }] of share.entries()) {
+    if (isCaption)
+      drafts.splice(index - 1, 2, withCaption(drafts[index - 1] ?? [], drafts[index] ?? []), []);
+  }
   return mergeInputs(drafts).map((draft) => toCandidate(draft, options.venues ?? []));
 }

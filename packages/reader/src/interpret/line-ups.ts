@@ -25,14 +25,14 @@ function eventsOfDay(passages: Passage[], context: Context, inLineUp: boolean): 
   const venues = new Set(placed.map((passage) => fold(venueAfterName(passage)?.name ?? "")));
   const isListing = venues.size >= (inLineUp || placed.every(isTimedName) ? 2 : 3);
   const rows = isListing ? placed : inLineUp ? passages.filter(isTimedName) : [];
-  if (rows.length < 2) return [draftFrom(passages, context)];
+  if (rows.length < 2) return [draftFrom(passages, context, inLineUp)];
   const day = draftFrom(
     passages.filter((passage) => !rows.includes(passage) || passage.dates.length > 0),
     context,
   );
   return rows.map((row) =>
     filledFrom(
-      draftFrom([row], context),
+      draftFrom([row], context, true),
       day,
       isListing ? ["date"] : ["date", "venue_name", "address"],
     ),

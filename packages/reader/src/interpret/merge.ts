@@ -7,6 +7,7 @@ const OWN_TITLE = 1;
 const PLACE_AND_TICKETS: FieldName[] = ["venue_name", "address", "ticket_url"];
 /** How many of a draft's likeliest titles may stand for it. */
 const TITLES_COMPARED = 3;
+const CAPTION_YIELDS = -4;
 
 const valueOf = (draft: Draft, field: FieldName) => chosen(draft[field])?.value;
 
@@ -57,6 +58,29 @@ function joined(a: Draft, b: Draft): Draft {
   };
 }
 
+/** A screenshot's picture and the words under it are one thing, and the picture has the last word. */
+export function withCaption(picture: Draft[], caption: Draft[]): Draft[] {
+  const [flyer, said] = [picture[0], caption[0]];
+  if (!flyer || !said) return [...picture, ...caption];
+  if (picture.length > 1) return picture.map((row) => filledFrom(row, said, PLACE_AND_TICKETS));
+  if (caption.length > 1 && !chosen(flyer.date))
+    return caption.map((row) => filledFrom(row, flyer, PLACE_AND_TICKETS));
+  const quieter = eachField((field) =>
+    shifted(said[field], chosen(flyer[field]) ? CAPTION_YIELDS : 0),
+  );
+  return [joined(flyer, { ...said, ...quieter })];
+}
+
+/** A slide that gives only a span of days, in which other slides' events fall. */
+function isCover(draft: Draft, all: Draft[]): boolean {
+  const span = chosen(draft.date);
+  if (!span?.until || chosen(draft.start) || draft.isStated) return false;
+  const days = all
+    .filter((other) => other !== draft && !shareTitle(draft, other))
+    .map((other) => valueOf(other, "date") ?? "");
+  return days.filter((day) => day >= span.value && day <= (span.until ?? "")).length > 1;
+}
+
 /** A date makes an event. So does a time with a name, when nothing else in the share has a date. */
 function eventTest(drafts: Draft[]): (draft: Draft) => boolean {
   const isDated = (draft: Draft) =>
@@ -74,7 +98,12 @@ function eventTest(drafts: Draft[]): (draft: Draft) => boolean {
 
 /** The events of a whole share, given each input's drafts. Drafts of one input never merge. */
 export function mergeInputs(inputs: Draft[][]): Draft[] {
-  const isEvent = eventTest(inputs.flat());
+  const all = inputs.flat();
+  const covers = inputs.flatMap((drafts) =>
+    drafts.length === 1 && drafts[0] && isCover(drafts[0], all) ? drafts : [],
+  );
+  const couldBeEvent = eventTest(all);
+  const isEvent = (draft: Draft) => couldBeEvent(draft) && !covers.includes(draft);
   let events: Draft[] = [];
   for (const drafts of inputs) {
     const added: Draft[] = [];
@@ -90,7 +119,7 @@ export function mergeInputs(inputs: Draft[][]): Draft[] {
     events.push(...added);
   }
   // Covers, closing slides and remarks make no event, but what they say applies to the rest.
-  for (const extra of inputs.flat().filter((draft) => !isEvent(draft))) {
+  for (const extra of all.filter((draft) => !isEvent(draft))) {
     const isAboutOne = events.length === 1 || events.some((event) => shareTitle(event, extra));
     events = events.map((event) => {
       if (shareTitle(event, extra)) return joined(event, extra);

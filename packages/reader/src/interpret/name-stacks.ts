@@ -20,7 +20,7 @@ export interface Name {
 }
 
 const MOST_NAMES = 50;
-const MOST_LINES = 6;
+const MOST_LINES = 7;
 const MOST_WORDS = 16;
 
 /** Boxes are loose around script and tight around capitals, so a letter's width counts too. */

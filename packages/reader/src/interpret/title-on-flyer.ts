@@ -19,48 +19,54 @@ import { type Choice, type Signals, weigh } from "./choices";
 import { type Name, namesOn, stacksOf, stepBetween } from "./name-stacks";
 import type { Passage } from "./passages";
 import { SUPPORT } from "./title-in-text";
+import { hasDay } from "./when";
 import type { VenueChoice } from "./where";
 
 export const WEIGHTS = {
-  base: -0.3,
+  base: -0.8,
   // How much it stands out
-  largestLine: 2.2,
-  smallestLine: 1,
-  areaShare: 3.6,
-  lowOnPage: -0.7,
-  firstOfItsSize: 1.9,
-  sideways: -2.6,
+  largestLine: 1.6,
+  smallestLine: 0.7,
+  areaShare: 4,
+  lowOnPage: -0.4,
+  firstOfItsSize: 1.8,
+  pageShare: 0.5,
+  inRow: 0.6,
+  opensRow: 1.3,
+  sideways: -2.5,
   // Whether its lines belong together, and no others do
-  sizesDiffer: -2.8,
-  inksDiffer: -1.3,
+  sizesDiffer: -3.3,
+  inksDiffer: -0.5,
   linesApart: -2,
   leavesLineAbove: -2.5,
-  leavesLineBelow: -1.9,
+  leavesLineBelow: -1.8,
   severalActs: -0.2,
-  partOfLine: -1.4,
-  sharesLineWithDetails: -1.1,
-  manyLines: 0.6,
+  skipsWord: -2.1,
+  sharesLineWithDate: -1.5,
+  partOfLine: -1.5,
+  sharesLineWithDetails: -1.2,
+  manyLines: 0.5,
   // What it says
-  echoed: 0.1,
-  headliner: 0.2,
-  smallPrintLine: -2.1,
-  eventWord: 1.7,
-  afterEventWord: -1.5,
-  introduced: 0.4,
+  echoed: 0.8,
+  headliner: 1.2,
+  smallPrintLine: -1,
+  eventWord: 1.4,
+  afterEventWord: -1.6,
+  introduced: 1.1,
   dangling: -1.9,
-  support: -2.8,
-  smallPrint: -4.8,
-  chatter: -1.6,
-  sentence: -0.2,
-  venue: -3.5,
+  support: -2.7,
+  smallPrint: -4.7,
+  chatter: -0.9,
+  sentence: -1.1,
+  venue: -3.2,
   area: -3,
-  day: -4.3,
-  oneWord: -1.5,
-  fewLetters: -3.3,
+  day: -4.2,
+  oneWord: -2.4,
+  fewLetters: -2.6,
   extraWords: -0.3,
   // How well it was read
-  doubtfulOcr: -5.3,
-  unlistedWords: -1.5,
+  doubtfulOcr: -5.4,
+  unlistedWords: -1.7,
 };
 
 const LEADS_ON = /[,&+:/-]$|\b(?:and|of|the|de|del|y|en|with|vs|x|for|to|in|a|an)$/i;
@@ -71,6 +77,7 @@ const CREDITS = /(?:\bby|featuring|feat|ft|guests?|from|with)\W*$/i;
 
 const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
 const areaOf = ({ size, text }: Name) => size ** 2 * Math.min(20, letterCount(text));
+const isLink = ({ text }: Name) => JOINING_WORDS.has(fold(text));
 const textOf = (stack: Name[]) => stack.map(({ text }) => text).join(" ");
 
 function inkDistance({ passage: { ink: a } }: Name, { passage: { ink: b } }: Name): number {
@@ -98,11 +105,17 @@ function startsAnotherAct(upper: Name, lower: Name): boolean {
   );
 }
 
+interface Flyer {
+  names: Name[];
+  venue: VenueChoice | undefined;
+  /** These are the lines of one row of a line-up. */
+  isRow: boolean;
+}
+
 function signalsOf(
   stack: Name[],
   text: string,
-  names: Name[],
-  venue: VenueChoice | undefined,
+  { names, venue, isRow }: Flyer,
 ): Signals<typeof WEIGHTS> {
   const [first, last] = [stack[0], stack.at(-1)];
   if (!first || !last) throw new Error("A stack has at least one name");
@@ -111,12 +124,14 @@ function signalsOf(
     Math.max(0, ...pairs.map((pair) => measure(...pair)));
   const real = names.filter((name) => letterCount(name.text) > 2 && !name.isPart);
   const largest = Math.max(first.size, ...real.map(({ size }) => size));
-  const sizes = stack
-    .filter((name) => stack.length === 1 || !JOINING_WORDS.has(fold(name.text)))
-    .map(({ size }) => size);
+  const sizes = stack.filter((name) => stack.length === 1 || !isLink(name)).map(({ size }) => size);
   const [big, small] = [Math.max(1, ...sizes), Math.min(largest, ...sizes)];
   const above = names.filter(({ next }) => next.includes(first));
   const heights = names.map(({ box }) => box.y);
+  const extent = Math.max(
+    Math.max(...heights) - Math.min(...heights),
+    ...names.map(({ box }) => box.width),
+  );
   const words = foldedWords(text);
   const eventAt = stack.findIndex((name) => EVENT_WORDS.has(foldedWords(name.text).at(-1) ?? ""));
   return {
@@ -132,12 +147,22 @@ function signalsOf(
     lowOnPage:
       (first.box.y - Math.min(...heights)) /
       (Math.max(...heights) - Math.min(...heights) + largest),
-    firstOfItsSize: !real.some(
-      ({ size, box }) => size > 0.8 * big && box.y < first.box.y - first.size / 2,
+    pageShare: isRow ? 0 : Math.log(Math.min(1, (10 * big) / extent)),
+    opensRow: isRow && !names.some(({ box }) => box.y < first.box.y - first.size / 2),
+    inRow: isRow,
+    skipsWord: pairs.some(
+      ([upper, lower]) =>
+        upper.next[0] !== lower && JOINING_WORDS.has(fold(upper.next[0]?.text ?? "")),
     ),
+    sharesLineWithDate: !isRow && stack.some(({ passage }) => passage.dates.some(hasDay)),
+    firstOfItsSize: !real
+      .filter(({ passage }) => passage.dates.length === 0)
+      .some(({ size, box }) => size > 0.8 * big && box.y < first.box.y - first.size / 2),
     sideways: Math.abs(first.box.angle) > 1,
     sizesDiffer: Math.max(0, Math.log(big / small) - 0.2),
-    inksDiffer: most(inkDistance),
+    inksDiffer: most((upper, lower) =>
+      isLink(upper) || isLink(lower) ? 0 : inkDistance(upper, lower),
+    ),
     linesApart: most((upper, lower) => Math.max(0, stepBetween(upper, lower) - 0.4)),
     leavesLineAbove: Math.max(0, ...above.map((upper) => bond(upper, first))),
     leavesLineBelow: Math.max(
@@ -172,7 +197,10 @@ function signalsOf(
       last.next.some((lower) => /^present/i.test(lower.text)),
     smallPrint: shareIn(SMALL_PRINT, text),
     smallPrintLine:
-      stack.length > 1 && Math.max(...stack.map((name) => shareIn(SMALL_PRINT, name.text))),
+      stack.length > 1 &&
+      Math.max(
+        ...stack.map((name) => (name.size < 0.8 * big ? shareIn(SMALL_PRINT, name.text) : 0)),
+      ),
     echoed: names.some(
       (name) =>
         !stack.includes(name) &&
@@ -194,7 +222,7 @@ function signalsOf(
       stack.some(({ passage }) => passage.phrases.length === 0 && passage.dates.length > 0) &&
       (stack.length === 1 ? 1 : 0.3),
     oneWord: words.length === 1,
-    fewLetters: Math.max(0, 5 - letterCount(text)) / 2,
+    fewLetters: Math.max(0, 4 - letterCount(text)) / 2,
     extraWords: Math.max(0, words.length - 6),
     doubtfulOcr: Math.max(...stack.map(({ passage }) => Math.max(0, 0.95 - (passage.score ?? 1)))),
     unlistedWords: 1 - mean(stack.map(({ passage }) => passage.spelled ?? 1)),
@@ -202,14 +230,18 @@ function signalsOf(
 }
 
 /** On a flyer, the title is the stack of like lines that stands out most and reads like a name. */
-export function titlesOnFlyer(passages: Passage[], venue: VenueChoice | undefined): Choice[] {
+export function titlesOnFlyer(
+  passages: Passage[],
+  venue: VenueChoice | undefined,
+  isRow: boolean,
+): Choice[] {
   const names = namesOn(passages, venue);
   return stacksOf(names).flatMap((stack) => {
     const written = textOf(stack);
     const text = trimMarks((afterIntroduction(written) || written).replace(SUPPORT_ACTS, ""));
     const origin = stack[0]?.passage.origin;
     if (!origin || letterCount(text) < 2) return [];
-    const signals = signalsOf(stack, text, names, venue);
+    const signals = signalsOf(stack, text, { names, venue, isRow });
     return [
       {
         value: readableCase(text),

@@ -25,6 +25,8 @@ const DATE_WEIGHTS = {
   aside: -5,
   partOfName: -1.3,
   amongWords: -1.6,
+  /** On a menu, 9.25 is a price and Sunday Spritz a drink. */
+  amongPrices: -3.5,
   otherReading: -2,
   /** "This Friday" yields to a calendar date. */
   outranked: -3,
@@ -45,6 +47,9 @@ const TIME_WEIGHTS = {
   doubtfulOcr: -8,
 };
 
+const PRICED = /(?:[|$] ?\d\d?|\d\.\d\d)\W?$/;
+const MENU_ITEMS = 4;
+
 const ocrDoubt = ({ score = 1 }: Passage) => Math.max(0, 0.92 - score);
 export const hasDay = ({ day, form }: DateMention) => day !== undefined && form !== "bare";
 
@@ -57,6 +62,9 @@ export interface DateChoice extends Choice {
 function dateChoices(passages: Passage[], context: Context): DateChoice[] {
   const timed = passages.filter(({ times }) => times.length > 0);
   const mentions = passages.flatMap((passage) => passage.dates.map((date) => ({ passage, date })));
+  const isMenu =
+    passages.filter(({ text, dates }) => PRICED.test(text) || dates[0]?.form === "dotted").length >=
+    MENU_ITEMS;
   const hasCalendarDate = mentions.some(
     ({ date }) => hasDay(date) && !date.aside && date.form !== "dotted",
   );
@@ -80,6 +88,7 @@ function dateChoices(passages: Passage[], context: Context): DateChoice[] {
           aside: date.aside,
           partOfName: isPartOfName(date, passage),
           amongWords: date.form === "dotted" && passage.phrases.length > 0,
+          amongPrices: isMenu && ["dotted", "bare"].includes(date.form),
           otherReading: rank,
           outranked: hasCalendarDate && !hasDay(date),
           laterMention: Math.min(order, 4),

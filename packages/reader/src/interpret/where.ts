@@ -29,12 +29,12 @@ export const WEIGHTS = {
   known: 4.5,
   placeWord: 2.4,
   beforeAddress: 3.4,
-  nearAddress: 0.1,
+  nearAddress: 0.5,
   beforeTown: 2.1,
   withDateOrTime: 1.3,
   lastOfDetails: 1.2,
   firstName: -2.2,
-  largest: -1.5,
+  largest: -1.8,
   lowercase: -0.8,
   eventWord: -1.5,
   chatter: -4,
@@ -43,14 +43,14 @@ export const WEIGHTS = {
   extraWords: -0.6,
   doubtfulOcr: -6.1,
   // Flyers hold much more that looks like a place
-  printed: -0.9,
-  printedAfterAt: -0.6,
-  printedAfterEn: -3.6,
+  printed: -0.7,
+  printedAfterAt: -0.7,
+  printedAfterEn: -3.7,
   printedPlaceWord: 2.1,
-  printedBeforeAddress: -0.8,
-  printedUnderDetails: 0.9,
-  onlyPlaceWord: -3.6,
-  roomNumber: 3.3,
+  printedBeforeAddress: -0.3,
+  printedUnderDetails: 0.7,
+  onlyPlaceWord: -3.9,
+  roomNumber: 3.5,
   institution: -1.5,
 };
 
@@ -163,7 +163,7 @@ export function chooseVenue(passages: Passage[], context: Context): VenueChoice[
           largest: passage.placed && !cue && passage.box.height > 0.85 * tallest,
           lowercase: !passage.placed && !wordsOf(name).some(isCapitalized),
           eventWord: countIn(EVENT_WORDS, name) > 0,
-          chatter: shareIn(CHATTER, name),
+          chatter: cue === "at" && isTitleCased(name) ? 0 : shareIn(CHATTER, name),
           smallPrint: shareIn(SMALL_PRINT, name) + Number(phrase.label === "other"),
           aboutTickets:
             !!cue &&
@@ -173,6 +173,7 @@ export function chooseVenue(passages: Passage[], context: Context): VenueChoice[
           extraWords: Math.max(0, wordsOf(name).length - 4),
           doubtfulOcr: Math.max(0, 0.9 - (passage.score ?? 1)),
         };
+
         return {
           value: readableCase(name),
           score: weigh(WEIGHTS, signals),

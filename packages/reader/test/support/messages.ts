@@ -1,7 +1,5 @@
 import { readFileSync } from "node:fs";
 
-export const NOW = { now: new Date("2027-03-01T17:00:00Z"), zone: "America/New_York" };
-
 function expected(line: string): Record<string, string | null> {
   const [title, date = "", start, venue, extras = ""] = line
     .slice(2)
