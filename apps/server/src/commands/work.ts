@@ -1,3 +1,45 @@
-import { Command } from "commander";
+import { Command, InvalidArgumentError } from "commander";
+import type { Flags } from "../platform/config";
+import { OperatorError } from "../platform/errors";
+import { untilAskedToStop } from "./lifetime";
 
-export const workCommand = new Command("work");
+const MOST_READERS = 64;
+
+function readerCount(text: string): number {
+  const count = Number(text);
+  if (Number.isInteger(count) && count >= 1 && count <= MOST_READERS) return count;
+  throw new InvalidArgumentError(`Write a number from 1 to ${MOST_READERS}.`);
+}
+
+async function work({ readers, ...flags }: Flags & { readers?: number }): Promise<void> {
+  const config = (await import("../platform/config")).readConfig(flags);
+  if (!config.databaseUrl) {
+    throw new OperatorError(
+      "DATABASE_URL: required. With the embedded database, `serve` reads shares itself.",
+    );
+  }
+  const { openPlatform } = await import("../platform/platform");
+  const { rememberLiveVenues } = await import("../matching/venues");
+  const { startWorker } = await import("../shares/reading/worker");
+  const platform = await openPlatform(config);
+  const asked = untilAskedToStop();
+  const worker = await startWorker(platform, rememberLiveVenues(), { readers });
+  worker.warmUp();
+  console.log("City Events is reading shares.");
+  await asked;
+  await worker.stop();
+  await platform.database.close();
+}
+
+/** What a worker forks. Going through this command lets it run from the bundle too. */
+const readerCommand = new Command("reader").action(async () =>
+  (await import("../shares/reading/child")).serveParent(),
+);
+
+export const workCommand = new Command("work")
+  .description("read shares from the PostgreSQL server in DATABASE_URL, serving nothing")
+  .option("--readers <number>", "how many shares to read at once (default: 2)", readerCount)
+  .option("--now <iso>", "start the clock at this instant")
+  .helpCommand(false)
+  .addCommand(readerCommand, { hidden: true })
+  .action(work);

@@ -1,3 +1,20 @@
-import type { Route } from "../http/route";
+import { DONE, endpoints } from "@city-events/core";
+import { route } from "../http/route";
+import { approve, merge, reject } from "./decision-service";
+import { pendingEvent, pendingQueue } from "./queue-service";
 
-export const reviewRoutes: Route[] = [];
+const { review } = endpoints;
+
+export const reviewRoutes = [
+  route(review.queue, ({ ctx, viewer, query }) => pendingQueue(ctx, viewer, query)),
+  route(review.pending, ({ ctx, viewer, params }) => pendingEvent(ctx, viewer, params.id)),
+  route(review.approve, ({ ctx, viewer, params }) => approve(ctx, viewer, params.id)),
+  route(review.reject, async ({ ctx, viewer, params, body }) => {
+    await reject(ctx, viewer, params.id, body.reason);
+    return DONE;
+  }),
+  route(review.merge, async ({ ctx, viewer, params, body }) => {
+    await merge(ctx, viewer, params.id, body.into);
+    return DONE;
+  }),
+];
