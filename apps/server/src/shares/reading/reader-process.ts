@@ -62,7 +62,7 @@ export class ReaderProcess {
   private ask<T extends Task>(task: T, onProgress?: Asked["onProgress"]) {
     return new Promise<Results[T["kind"]]>((resolve, reject) => {
       const message: ToChild = { id: this.nextId++, task };
-      this.asked.set(message.id, { resolve, reject, onProgress });
+      this.asked.set(message.id, { resolve: resolve as Asked["resolve"], reject, onProgress });
       (this.child ??= this.start()).send(message);
     });
   }
