@@ -41,7 +41,8 @@ async function settleVenue(ctx: Context, tx: Db, venue: VenueRow): Promise<strin
     await mergeVenue(tx, venue.id, twin.id);
     return twin.id;
   }
-  if (!pointOf(venue)) throw againstRule("venue_not_placed", `Place ${venue.name} on the map first.`);
+  if (!pointOf(venue))
+    throw againstRule("venue_not_placed", `Place ${venue.name} on the map first.`);
   await updateVenue(tx, venue.id, { status: "live" });
   for (const other of await listPendingVenues(tx))
     if (isSamePlace(other, venue)) await mergeVenue(tx, other.id, venue.id);

@@ -23,7 +23,11 @@ async function describe(ctx: Context, editor: Viewer, rows: PendingRow[]) {
     const twin = isNew ? liveTwin(venue, live) : undefined;
     const copies = isNew ? pendingVenues.filter((other) => isSamePlace(other, venue)) : [];
     const venueIds = [venue, twin ?? venue, ...copies].map(({ id }) => id);
-    const matches = await findMatches(ctx.db, { ...event, when: event.starts_at, venueIds }, editor);
+    const matches = await findMatches(
+      ctx.db,
+      { ...event, when: event.starts_at, venueIds },
+      editor,
+    );
     items.push({
       ...eventFacts(event, venue, editor),
       venue_status: venue.status,

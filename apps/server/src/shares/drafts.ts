@@ -91,7 +91,9 @@ export function applyEdits(draft: StoredDraft, edits: DraftEdits): StoredDraft {
     ...placeAfter(draft, edited, edits.venue_id),
     ...(topics?.tags.length ? topics : {}),
     ...(edits.category && edits.category !== draft.category && { category: edits.category }),
-    ticket_link_status: changed("ticket_url", "title", "date", "start") ? "none" : draft.ticket_link_status,
+    ticket_link_status: changed("ticket_url", "title", "date", "start")
+      ? "none"
+      : draft.ticket_link_status,
     keep_poster: edits.keep_poster ?? draft.keep_poster,
     same_as: edits.same_as === undefined ? draft.same_as : edits.same_as,
     unsure: draft.unsure.filter((field) => !isConfirmed(field)),

@@ -28,7 +28,9 @@ export async function lockDrafts(tx: Db, { shareId, viewer }: ShareCall) {
 
 function changeDrafts(call: ShareCall, change: (draft: StoredDraft) => StoredDraft) {
   return call.ctx.db.transaction(async (tx) => {
-    const drafts = (await lockDrafts(tx, call)).map((draft) => (draft.saved ? draft : change(draft)));
+    const drafts = (await lockDrafts(tx, call)).map((draft) =>
+      draft.saved ? draft : change(draft),
+    );
     await storeDrafts(tx, call.shareId, drafts);
     return drafts;
   });

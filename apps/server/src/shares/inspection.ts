@@ -32,7 +32,12 @@ export function withVenue(draft: StoredDraft, lists: VenueList[]): StoredDraft {
     lists.map((list) => list.get(venue_id ?? "")).find(Boolean) ??
     lists.map((list) => list.match({ name, address })).find(Boolean);
   if (!venue) return { ...draft, venue_id: null };
-  return { ...draft, venue_id: venue.id, venue_name: venue.name, address: venue.address ?? address };
+  return {
+    ...draft,
+    venue_id: venue.id,
+    venue_name: venue.name,
+    address: venue.address ?? address,
+  };
 }
 
 async function matchOf(db: Db, viewer: Viewer, draft: StoredDraft): Promise<EventMatch | null> {
@@ -63,7 +68,9 @@ export async function inspect(db: Db, viewer: Viewer, stored: StoredDraft, lists
   const draft = withVenue(stored, lists);
   const match = await matchOf(db, viewer, draft);
   const isExisting = match && (match.kind === "same" || match.event.id === draft.same_as);
-  const outcome = isExisting ? { existingId: match.event.id } : asNewEvent(draft, !!stored.venue_id);
+  const outcome = isExisting
+    ? { existingId: match.event.id }
+    : asNewEvent(draft, !!stored.venue_id);
   return { draft, match, outcome };
 }
 
@@ -86,7 +93,9 @@ export async function present(ctx: Context, viewer: Viewer, drafts: StoredDraft[
       ...fields,
       starts_at: starts_at?.toISOString() ?? null,
       ends_at: ends_at?.toISOString() ?? null,
-      is_past: starts_at ? hasEnded({ starts_at, ends_at }, now) : !!lastDay && lastDay < cityDay(now),
+      is_past: starts_at
+        ? hasEnded({ starts_at, ends_at }, now)
+        : !!lastDay && lastDay < cityDay(now),
       match,
       matches_event_id: match?.kind === "same" ? match.event.id : null,
       same_as: match?.event.id === draft.same_as ? draft.same_as : null,

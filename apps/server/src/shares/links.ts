@@ -16,7 +16,8 @@ export function fetchingOnce(fetcher: Fetcher, signal?: AbortSignal): Fetcher {
   const fetches = new LRUCache<string, Promise<Fetched>>({ max: PAGES_REMEMBERED });
   return {
     get(url, options) {
-      const fetched = fetches.get(url) ?? fetcher.get(url, { ...options, signal: signal ?? options?.signal });
+      const fetched =
+        fetches.get(url) ?? fetcher.get(url, { ...options, signal: signal ?? options?.signal });
       fetches.set(url, fetched);
       return fetched;
     },

@@ -61,7 +61,12 @@ export const createBlankShare = (ctx: Context, userId: string, id?: string) =>
 const isBeingRead = ({ status }: ShareJob) => status === "queued" || status === "parsing";
 
 /** The share, after waiting a short while for a change if `shouldWait` says so. */
-async function look(ctx: Context, id: string, userId: string, shouldWait: (s: ShareJob) => boolean) {
+async function look(
+  ctx: Context,
+  id: string,
+  userId: string,
+  shouldWait: (s: ShareJob) => boolean,
+) {
   const giveUp = new AbortController();
   const timer = setTimeout(() => giveUp.abort(), POLL_HELD_MS);
   // Listening starts first, so that a change just after the look is not missed.
@@ -83,7 +88,12 @@ export async function getShare(
   id: string,
   after = -1,
 ): Promise<Share> {
-  const share = await look(ctx, id, viewer.id, (seen) => isBeingRead(seen) && seen.version <= after);
+  const share = await look(
+    ctx,
+    id,
+    viewer.id,
+    (seen) => isBeingRead(seen) && seen.version <= after,
+  );
   const { status, error, version, slides, slides_read, problems_json: problems } = share;
   const drafts = await present(ctx, viewer, share.drafts_json);
   return { id, status, error, version, slides, slides_read, problems, drafts };

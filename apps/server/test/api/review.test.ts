@@ -14,7 +14,11 @@ afterAll(() => server.stop());
 
 async function addPending(fields: object, user?: TestUser) {
   const creator = user ?? (await server.signIn());
-  const typed = await typeIn(creator, { title: "Cumbia Club", starts_at: "2027-03-12T21:00", ...fields });
+  const typed = await typeIn(creator, {
+    title: "Cumbia Club",
+    starts_at: "2027-03-12T21:00",
+    ...fields,
+  });
   const [id] = (await ok(typed.save())).created;
   return { creator, id, typed };
 }
@@ -46,7 +50,11 @@ test("an editor earns nothing for approving their own", async () => {
 
 test("two people's copies at a new venue stay private, and merge when one is approved", async () => {
   const first = await addPending({ venue_name: "Casa Luna" });
-  const second = await addPending({ title: "CUMBIA CLUB!", venue_name: "Cása Luna", starts_at: "2027-03-12T22:00" });
+  const second = await addPending({
+    title: "CUMBIA CLUB!",
+    venue_name: "Cása Luna",
+    starts_at: "2027-03-12T22:00",
+  });
   const nextWeek = await addPending({ venue_name: "Casa Luna", starts_at: "2027-03-19T21:00" });
   const collection = await ok(second.creator.post("/collections", { name: "Plans" }));
   const favorite = { target_type: "event", target_id: second.id, collection_id: collection.id };
@@ -54,16 +62,25 @@ test("two people's copies at a new venue stay private, and merge when one is app
   expect((await first.creator.get(`/events/${second.id}`)).status).toBe(404);
 
   const queued = await pending(first.id);
-  expect(queued).toMatchObject({ needs_placing: true, duplicates: [{ kind: "same", event: { id: second.id } }] });
+  expect(queued).toMatchObject({
+    needs_placing: true,
+    duplicates: [{ kind: "same", event: { id: second.id } }],
+  });
   expect((await decide(first.id, "approve")).body.error.code).toBe("venue_not_placed");
   await ok(editor.patch(`/venues/${queued.venue_id}`, WYNWOOD));
-  expect(await ok(decide(first.id, "approve"))).toEqual({ event_id: first.id, merged: [second.id] });
+  expect(await ok(decide(first.id, "approve"))).toEqual({
+    event_id: first.id,
+    merged: [second.id],
+  });
 
   const upcoming = await ok(second.creator.get(`/events?venue_id=${queued.venue_id}`));
   expect(upcoming.items.map(({ id }) => id)).toEqual([first.id]);
   expect(await favoriteIds(second.creator, `?collection_id=${collection.id}`)).toEqual([first.id]);
   expect([await pointsOf(first.creator), await pointsOf(second.creator)]).toEqual([20, 0]);
-  expect(await pending(nextWeek.id)).toMatchObject({ venue_id: queued.venue_id, needs_placing: false });
+  expect(await pending(nextWeek.id)).toMatchObject({
+    venue_id: queued.venue_id,
+    needs_placing: false,
+  });
 
   await ok(second.typed.save());
   expect(await favoriteIds(second.creator)).toEqual([first.id]);
@@ -72,8 +89,15 @@ test("two people's copies at a new venue stay private, and merge when one is app
 test("an event and venue that went live meanwhile take in the pending copy", async () => {
   const { creator, id } = await addPending({ venue_name: "Dock Nine" });
   const venue = await server.addVenue({ name: "Dock Nine" });
-  const live = await server.addEvent({ title: "Cumbia Club", venue_id: venue.id, starts_at: "2027-03-12T20:00" });
-  expect(await pending(id)).toMatchObject({ needs_placing: false, duplicates: [{ event: { id: live.id } }] });
+  const live = await server.addEvent({
+    title: "Cumbia Club",
+    venue_id: venue.id,
+    starts_at: "2027-03-12T20:00",
+  });
+  expect(await pending(id)).toMatchObject({
+    needs_placing: false,
+    duplicates: [{ event: { id: live.id } }],
+  });
   expect(await ok(decide(id, "approve"))).toEqual({ event_id: live.id, merged: [id] });
   expect([await favoriteIds(creator), await pointsOf(creator)]).toEqual([[live.id], 0]);
 });
@@ -95,7 +119,10 @@ test("a rejected event stays private, with the reason for its creator", async ()
   const { venue_id } = await pending(id);
   expect((await decide(id, "reject", { reason: " " })).status).toBe(400);
   await ok(decide(id, "reject", { reason: "A private party" }));
-  expect(await ok(creator.get(`/events/${id}`))).toMatchObject({ status: "removed", rejection: "A private party" });
+  expect(await ok(creator.get(`/events/${id}`))).toMatchObject({
+    status: "removed",
+    rejection: "A private party",
+  });
   const stranger = await server.signIn();
   for (const path of [`/events/${id}`, `/venues/${venue_id}`])
     expect((await stranger.get(path)).status).toBe(404);

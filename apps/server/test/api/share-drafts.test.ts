@@ -33,16 +33,32 @@ describe("pairs", () => {
     ["added support acts", { title: "Noche de Salsa with DJ Coco" }, "same"],
     ["the venue's alias", { venue_name: "El Mareito" }, "same"],
     ["doors two hours earlier", { start: "19:00" }, "same"],
-    ["another title and the same link", { title: "Friday Social", ticket_url: `${LINK}?utm_source=x` }, "same"],
+    [
+      "another title and the same link",
+      { title: "Friday Social", ticket_url: `${LINK}?utm_source=x` },
+      "same",
+    ],
     ["another act that night", { title: "Noche de Trivia" }, "possible"],
     ["the same day with no time", { start: null }, "possible"],
     ["the early show", { start: "18:59" }, undefined],
     ["the next week", { date: "2027-03-19" }, undefined],
     ["the next week with the same link", { date: "2027-03-19", ticket_url: LINK }, undefined],
     ["the night before", { date: "2027-03-11" }, undefined],
-    ["the other room at that address", { venue_name: "The Attic", address: "1500 SW 8 Street" }, undefined],
-    ["a new room at that address", { venue_name: "Blue Basement", address: "1500 SW 8 Street" }, undefined],
-    ["only the address that two rooms share", { venue_name: null, address: "1500 SW 8th St" }, undefined],
+    [
+      "the other room at that address",
+      { venue_name: "The Attic", address: "1500 SW 8 Street" },
+      undefined,
+    ],
+    [
+      "a new room at that address",
+      { venue_name: "Blue Basement", address: "1500 SW 8 Street" },
+      undefined,
+    ],
+    [
+      "only the address that two rooms share",
+      { venue_name: null, address: "1500 SW 8th St" },
+      undefined,
+    ],
     ["a namesake in another city", { address: "12 Main St, Tampa, FL" }, undefined],
   ])("%s", async (_, fields, kind) => {
     const { draft } = await typeIn(user, { ...night, venue_name: "Café Marea", ...fields });
@@ -53,7 +69,10 @@ describe("pairs", () => {
   test('the user decides on "Possibly the same", and only among real candidates', async () => {
     const fields = { ...night, title: "Friday Social", venue_id: marea.id };
     const agreeing = await typeIn(await server.signIn(), fields);
-    expect(await ok(agreeing.save({ same_as: live.id }))).toMatchObject({ created: [], matched: [live.id] });
+    expect(await ok(agreeing.save({ same_as: live.id }))).toMatchObject({
+      created: [],
+      matched: [live.id],
+    });
     const differing = await typeIn(await server.signIn(), fields);
     expect((await ok(differing.save())).created).toHaveLength(1);
     const elsewhere = await typeIn(await server.signIn(), { ...fields, venue_id: upstairs.id });
@@ -63,7 +82,11 @@ describe("pairs", () => {
   test("the match is checked again on save", async () => {
     const typed = await typeIn(user, { ...night, date: "2027-04-02", venue_id: marea.id });
     expect(typed.draft.match).toBeNull();
-    const added = await server.addEvent({ title: night.title, venue_id: marea.id, starts_at: "2027-04-02T22:00" });
+    const added = await server.addEvent({
+      title: night.title,
+      venue_id: marea.id,
+      starts_at: "2027-04-02T22:00",
+    });
     expect(await ok(typed.save())).toMatchObject({ created: [], matched: [added.id] });
   });
 
@@ -89,13 +112,19 @@ describe("edits", () => {
       { ...night, price_text: "$15", ends_at: "2027-03-13T07:00:00.000Z", is_past: false },
     ]);
     expect((await typed.edit({ date: "2027-03-01" })).is_past).toBe(true);
-    const festival = await typed.edit({ starts_at: "2027-03-20T12:00", ends_at: "2027-03-22T18:00" });
+    const festival = await typed.edit({
+      starts_at: "2027-03-20T12:00",
+      ends_at: "2027-03-22T18:00",
+    });
     expect(festival).toMatchObject({ date: "2027-03-20", end_date: "2027-03-22", end: "18:00" });
   });
 
   test("a whole draft sent back with one field changed takes that change", async () => {
     const { draft, edit } = await typeIn(user, { ...night, venue_id: marea.id });
-    expect(await edit({ ...draft, starts_at: "2027-03-13T20:00" })).toMatchObject({ date: "2027-03-13", start: "20:00" });
+    expect(await edit({ ...draft, starts_at: "2027-03-13T20:00" })).toMatchObject({
+      date: "2027-03-13",
+      start: "20:00",
+    });
     const moved = await edit({ ...(await edit({})), venue_name: "salt cellar" });
     expect(moved).toMatchObject({ venue_name: "Salt Cellar", address: "88 NW 24th St, Miami" });
     expect(await edit({ ...moved, start: "22:00" })).toMatchObject({ start: "22:00" });
@@ -106,7 +135,11 @@ describe("edits", () => {
     [{ start: null }, 400, "Choose a start time."],
     [{ venue_name: null }, 400, "Choose a venue."],
     [{ end_date: "2027-03-01" }, 400, "The end must come after the start."],
-    [{ address: "100 Las Olas Blvd, Fort Lauderdale, FL 33301" }, 409, "We're only in Miami for now."],
+    [
+      { address: "100 Las Olas Blvd, Fort Lauderdale, FL 33301" },
+      409,
+      "We're only in Miami for now.",
+    ],
   ])("%j cannot be saved", async (fields, status, message) => {
     const typed = await typeIn(user, { ...night, venue_name: "Nowhere Bar", ...fields });
     expect(typed.draft.obstacle.message).toBe(message);
@@ -115,11 +148,14 @@ describe("edits", () => {
 
   test("one refused draft loses neither the others nor its own edits", async () => {
     const saver = await server.signIn();
-    const text = "March 20, 8 PM - Bolero Hour at Salt Cellar\nMarch 27, 9 PM - Cumbia Club at Salt Cellar";
+    const text =
+      "March 20, 8 PM - Bolero Hour at Salt Cellar\nMarch 27, 9 PM - Cumbia Club at Salt Cellar";
     const read = await share(saver, { text });
     const [first, second] = read.drafts;
     const away = { id: first.id, venue_name: "Far Bar", address: "1 Main St, Orlando, FL 32801" };
-    const partly = await ok(saver.post(`/shares/${read.id}/save`, { drafts: [away, { id: second.id }] }));
+    const partly = await ok(
+      saver.post(`/shares/${read.id}/save`, { drafts: [away, { id: second.id }] }),
+    );
     expect(partly.refused).toMatchObject([{ draft_id: first.id, code: "outside_city" }]);
     expect(await favoriteIds(saver)).toEqual(partly.created);
     expect((await ok(saver.get(`/shares/${read.id}`))).drafts).toMatchObject([

@@ -80,7 +80,10 @@ test("a dead worker's claim lapses, and what it writes late is ignored", async (
   const id = await startShare(user, { text });
   const dead = (await claimNext(db))!;
   expect(await claimNext(db)).toBeUndefined();
-  await db.update(shareJobs).set({ claim_ends_at: sql`now() - interval '1 second'` }).where(eq(shareJobs.id, id));
+  await db
+    .update(shareJobs)
+    .set({ claim_ends_at: sql`now() - interval '1 second'` })
+    .where(eq(shareJobs.id, id));
   const next = (await claimNext(db))!;
   await storeFindings(db, dead, { ...dead, status: "failed" });
   expect(await jobs()).toMatchObject([{ status: "parsing", attempt: next.attempt }]);
@@ -93,7 +96,9 @@ test("users take turns, however many shares one has queued", async () => {
   await startShare(other, { text });
   await addWorker();
   await whenRead(busy, last);
-  expect((await jobs()).map(({ user_id }) => user_id)).toEqual([busy, other, busy, busy, busy].map(({ id }) => id));
+  expect((await jobs()).map(({ user_id }) => user_id)).toEqual(
+    [busy, other, busy, busy, busy].map(({ id }) => id),
+  );
 });
 
 test("one user's carousels never hold every reader", async () => {

@@ -118,7 +118,9 @@ describe("images", () => {
   });
 
   test("a poster is upright, holds no EXIF, and is private until its event is approved", async () => {
-    const sideways = await sharp(await flyer("SON NIGHT", "Friday, April 9", "9 PM", "at Salt Cellar"))
+    const sideways = await sharp(
+      await flyer("SON NIGHT", "Friday, April 9", "9 PM", "at Salt Cellar"),
+    )
       .rotate(270)
       .withExif({ IFD0: { Artist: "A private name" }, IFD3: { GPSLatitude: "25/1 48/1 4/1" } })
       .withMetadata({ orientation: 6 })
@@ -166,7 +168,10 @@ describe("images", () => {
 describe("ticket links", () => {
   test("check 10: a link to a different event is a mismatch, and is not saved", async () => {
     const user = await server.signIn();
-    const read = await share(user, { images: [await cumbia()], text: `Tickets: ${site.url}/other` });
+    const read = await share(user, {
+      images: [await cumbia()],
+      text: `Tickets: ${site.url}/other`,
+    });
     expect(read.drafts).toMatchObject([
       { title: "Cumbia Club", ticket_url: `${site.url}/other`, ticket_link_status: "mismatch" },
     ]);
@@ -224,7 +229,9 @@ describe("links", () => {
   test("a walled link asks for a screenshot", async () => {
     const read = await share(await server.signIn(), { text: `${site.url}/walled` });
     expect(read).toMatchObject({ status: "failed", error: COULD_NOT_READ });
-    expect(read.problems).toMatchObject([{ code: "wall", message: expect.stringMatching(/screenshot/) }]);
+    expect(read.problems).toMatchObject([
+      { code: "wall", message: expect.stringMatching(/screenshot/) },
+    ]);
   });
 });
 
@@ -243,9 +250,15 @@ describe("intake", () => {
   test("an empty share and an eleventh image are refused", async () => {
     const user = await server.signIn();
     const empty = await user.post("/shares", shareForm({ text: " \n" }));
-    expect([empty.status, empty.body.error.message]).toEqual([400, "Share an image, a link or some text."]);
+    expect([empty.status, empty.body.error.message]).toEqual([
+      400,
+      "Share an image, a link or some text.",
+    ]);
     const eleven = await user.post("/shares", shareForm({ images: Array(11).fill(await jazz()) }));
-    expect([eleven.status, eleven.body.error.message]).toEqual([400, "images: Choose at most 10 images."]);
+    expect([eleven.status, eleven.body.error.message]).toEqual([
+      400,
+      "images: Choose at most 10 images.",
+    ]);
   });
 
   test("a save that comes before the reading ends waits for it", async () => {

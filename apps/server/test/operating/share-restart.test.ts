@@ -8,7 +8,9 @@ test("a share that is being read when the server is killed is read after a resta
   const first = await serve(["--now", NOW]);
   const user = await first.signIn();
   const titles = ["Cumbia Club", "Jazz Brunch", "Trivia Night"];
-  const images = await Promise.all(titles.map((title, day) => flyer(title, `March ${10 + day}`, "9 PM")));
+  const images = await Promise.all(
+    titles.map((title, day) => flyer(title, `March ${10 + day}`, "9 PM")),
+  );
   const id = await startShare(user, { images });
   await until("the reading", async () => (await ok(user.get(`/shares/${id}`))).status !== "queued");
   await first.stop("SIGKILL");

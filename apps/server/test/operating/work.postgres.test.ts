@@ -12,7 +12,9 @@ test("two workers on one server read each share once", async () => {
 
   const days = Array.from({ length: 12 }, (_, index) => 10 + index);
   const shares = await Promise.all(
-    days.map(async (day) => share(await server.signIn(), { text: `Salsa Social\nMarch ${day}, 9 PM` })),
+    days.map(async (day) =>
+      share(await server.signIn(), { text: `Salsa Social\nMarch ${day}, 9 PM` }),
+    ),
   );
   expect(shares.map(({ drafts }) => drafts[0].date)).toEqual(days.map((day) => `2027-03-${day}`));
   const jobs = await server.ctx.db.select().from(shareJobs);
@@ -22,5 +24,8 @@ test("two workers on one server read each share once", async () => {
 });
 
 test("a worker with no PostgreSQL server says what it needs", async () => {
-  expect(await runCommand(["work"])).toMatchObject({ code: 1, output: expect.stringMatching(/^DATABASE_URL: required/) });
+  expect(await runCommand(["work"])).toMatchObject({
+    code: 1,
+    output: expect.stringMatching(/^DATABASE_URL: required/),
+  });
 });

@@ -40,7 +40,7 @@ export function shareForm({ images = [], ...fields }: Shared) {
 
 /** Polls as the app does, and gives the share once it is ready or has failed. */
 export async function whenRead(user: ApiClient, id: string, onPoll?: (share: any) => void) {
-  for (let after = 0; ; ) {
+  for (let after = 0; ;) {
     const share = await ok(user.get(`/shares/${id}?after=${after}`));
     onPoll?.(share);
     if (["ready", "failed"].includes(share.status)) return share;

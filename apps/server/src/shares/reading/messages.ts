@@ -21,7 +21,5 @@ export interface ToChild {
 }
 
 export type FromChild = { id: number } & (
-  | { progress: Reading }
-  | { result: Results[keyof Results] }
-  | { failure: string }
+  { progress: Reading } | { result: Results[keyof Results] } | { failure: string }
 );

@@ -1,16 +1,25 @@
 import type { ShareProblem } from "@city-events/core";
-import { CONFIDENT, type EventCandidate, type ReaderInput, type Reading } from "@city-events/reader";
+import {
+  CONFIDENT,
+  type EventCandidate,
+  type ReaderInput,
+  type Reading,
+} from "@city-events/reader";
 import { findLinks, withoutLinks } from "@city-events/reader/links";
 import { FetchFailure, type Fetcher } from "../../platform/outbound/fetcher";
 
 const MOST_LINKS = 5;
 export const NOTHING_READ: Reading = { events: [], problems: [], pageImages: [] };
 
-export async function fetchInput(fetcher: Fetcher, url: string): Promise<ReaderInput | ShareProblem> {
+export async function fetchInput(
+  fetcher: Fetcher,
+  url: string,
+): Promise<ReaderInput | ShareProblem> {
   try {
     return await fetcher.get(url);
   } catch (error) {
-    if (error instanceof FetchFailure) return { slide: null, code: error.code, message: error.message };
+    if (error instanceof FetchFailure)
+      return { slide: null, code: error.code, message: error.message };
     throw error;
   }
 }
@@ -46,7 +55,9 @@ export async function readSources(
     if (own.events.some(describesEvent)) return [];
   }
 
-  const fetched = await Promise.all(links.slice(0, MOST_LINKS).map((link) => fetchInput(fetcher, link)));
+  const fetched = await Promise.all(
+    links.slice(0, MOST_LINKS).map((link) => fetchInput(fetcher, link)),
+  );
   const pages = fetched.filter((result) => "bytes" in result);
   const problems = fetched.filter((result) => "code" in result);
   if (links.length > MOST_LINKS) {
