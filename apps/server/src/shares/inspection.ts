@@ -31,7 +31,7 @@ export function withVenue(draft: StoredDraft, lists: VenueList[]): StoredDraft {
   const venue =
     lists.map((list) => list.get(venue_id ?? "")).find(Boolean) ??
     lists.map((list) => list.match({ name, address })).find(Boolean);
-  if (!venue) return { ...draft, venue_id: null };
+  if (!venue) return name ? { ...draft, venue_id: null } : draft;
   return {
     ...draft,
     venue_id: venue.id,
@@ -49,7 +49,7 @@ async function matchOf(db: Db, viewer: Viewer, draft: StoredDraft): Promise<Even
 }
 
 /** Its own fields as a new event, or why they do not make one. */
-function asNewEvent(draft: StoredDraft, hasLostVenue: boolean) {
+function asNewEvent(draft: StoredDraft) {
   const { title, venue_name } = draft;
   const { starts_at, ends_at } = timesOf(draft);
   if (isElsewhere(draft)) return againstRule("outside_city", OUTSIDE_CITY);
@@ -59,7 +59,7 @@ function asNewEvent(draft: StoredDraft, hasLostVenue: boolean) {
   if (ends_at && ends_at <= starts_at)
     return malformed("The end must come after the start.", "end_date");
   if (!venue_name)
-    return hasLostVenue ? notFound("venue") : malformed("Choose a venue.", "venue_name");
+    return draft.venue_id ? notFound("venue") : malformed("Choose a venue.", "venue_name");
   return { title, starts_at, ends_at, venue_name };
 }
 
@@ -68,9 +68,7 @@ export async function inspect(db: Db, viewer: Viewer, stored: StoredDraft, lists
   const draft = withVenue(stored, lists);
   const match = await matchOf(db, viewer, draft);
   const isExisting = match && (match.kind === "same" || match.event.id === draft.same_as);
-  const outcome = isExisting
-    ? { existingId: match.event.id }
-    : asNewEvent(draft, !!stored.venue_id);
+  const outcome = isExisting ? { existingId: match.event.id } : asNewEvent(draft);
   return { draft, match, outcome };
 }
 

@@ -1,9 +1,13 @@
 import type { KnownVenue, ReaderInput, Reading } from "@city-events/reader";
 import { fork, type ChildProcess } from "node:child_process";
 import { createRequire } from "node:module";
-import { constants, setPriority } from "node:os";
+import { getPriority, setPriority } from "node:os";
 import { pathToFileURL } from "node:url";
 import type { Cut, FromChild, Results, Task, ToChild } from "./messages";
+
+/** Enough for the API to go first on a busy core, and not so much that a reading starves. */
+const NICER_BY = 4;
+const NICEST = 19;
 
 /** The `city-events` command: TypeScript in a checkout, else the entry beside this bundle. */
 function forkReader(): ChildProcess {
@@ -16,7 +20,7 @@ function forkReader(): ChildProcess {
     serialization: "advanced",
     stdio: ["ignore", "ignore", "inherit", "ipc"],
   });
-  if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_LOW);
+  if (child.pid) setPriority(child.pid, Math.min(getPriority() + NICER_BY, NICEST));
   return child;
 }
 
