@@ -228,6 +228,32 @@ CREATE TABLE "favorites" (
 	CONSTRAINT "favorites_target_id_user_id_unique" UNIQUE("target_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "share_jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"input_type" text NOT NULL,
+	"text" text,
+	"slides" integer DEFAULT 0 NOT NULL,
+	"slides_read" integer DEFAULT 0 NOT NULL,
+	"status" text NOT NULL,
+	"drafts_json" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"problems_json" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"error" text,
+	"version" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"attempt" integer DEFAULT 0 NOT NULL,
+	"queued_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"claimed_at" timestamp (3) with time zone,
+	"claim_ends_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "share_uploads" (
+	"share_id" uuid NOT NULL,
+	"slide" integer NOT NULL,
+	"bytes" "bytea" NOT NULL,
+	CONSTRAINT "share_uploads_share_id_slide_pk" PRIMARY KEY("share_id","slide")
+);
+--> statement-breakpoint
 CREATE TABLE "facts" (
 	"key" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
@@ -286,6 +312,8 @@ ALTER TABLE "collection_items" ADD CONSTRAINT "collection_items_collection_id_co
 ALTER TABLE "collection_items" ADD CONSTRAINT "collection_items_favorite_id_favorites_id_fk" FOREIGN KEY ("favorite_id") REFERENCES "public"."favorites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "collections" ADD CONSTRAINT "collections_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favorites" ADD CONSTRAINT "favorites_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_jobs" ADD CONSTRAINT "share_jobs_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_uploads" ADD CONSTRAINT "share_uploads_share_id_share_jobs_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."share_jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "events_revision_index" ON "events" USING btree ("revision");--> statement-breakpoint
@@ -319,6 +347,9 @@ CREATE UNIQUE INDEX "point_entries_reason_ref_id_turn_index" ON "point_entries" 
 CREATE INDEX "collection_items_collection_id_index" ON "collection_items" USING btree ("collection_id");--> statement-breakpoint
 CREATE INDEX "collections_user_id_index" ON "collections" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "favorites_user_id_serial_index" ON "favorites" USING btree ("user_id","serial");--> statement-breakpoint
+CREATE INDEX "share_jobs_user_id_claimed_at_index" ON "share_jobs" USING btree ("user_id","claimed_at");--> statement-breakpoint
+CREATE INDEX "share_jobs_created_at_index" ON "share_jobs" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "share_jobs_open_index" ON "share_jobs" USING btree ("queued_at") WHERE "share_jobs"."status" in ('queued', 'parsing');--> statement-breakpoint
 CREATE INDEX "orders_user_id_created_at_index" ON "orders" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "orders_event_id_status_index" ON "orders" USING btree ("event_id","status");--> statement-breakpoint
 CREATE INDEX "orders_ask_at_index" ON "orders" USING btree ("ask_at") WHERE "orders"."ask_at" is not null;
