@@ -22,9 +22,9 @@ function attempt(ctx: Context, order: OrderRow, work: () => Promise<void>): Prom
     const timer = setTimeout(resolve, GATEWAY_WAIT_MS).unref();
     void work()
       .catch((error: unknown) => {
-        // Only the kind of error is logged: its message may quote any part of the request.
-        const kind = error instanceof Error ? error.name : typeof error;
-        ctx.log.warn({ order: order.id, status: order.status, kind }, "order left unsettled");
+        // The message may quote any part of the card, so it loses every digit.
+        const why = String(error).replace(/\d/g, "#").slice(0, 300);
+        ctx.log.warn({ order: order.id, status: order.status, why }, "order left unsettled");
       })
       .finally(() => {
         clearTimeout(timer);
