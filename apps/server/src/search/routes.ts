@@ -1,3 +1,9 @@
-import type { Route } from "../http/route";
+import { endpoints } from "@city-events/core";
+import { route, type Route } from "../http/route";
+import { search } from "./service";
 
-export const searchRoutes: Route[] = [];
+export const searchRoutes: Route[] = [
+  route(endpoints.search.find, async ({ ctx, query, viewer }) =>
+    search(await ctx.catalogIndex.current(), query, viewer, ctx.now().getTime()),
+  ),
+];

@@ -75,8 +75,8 @@ export const SearchAnswer = z
     left_out: z.array(z.string()),
     /** With no results: each set filter whose removal gives some. */
     without: z.array(z.object({ filter: z.enum(SEARCH_FILTERS), total: z.int() })),
-    /** Folded words, and beginnings of words, that matched. */
-    marks: z.object({ words: z.array(z.string()), prefixes: z.array(z.string()) }),
+    /** The words of these items that matched, folded. */
+    marks: z.array(z.string()),
   })
   .meta({ id: "SearchAnswer" });
 export type SearchAnswer = z.infer<typeof SearchAnswer>;

@@ -1,0 +1,44 @@
+import type { Lexicon } from "../index/lexicon";
+import { formsOf } from "../text/spelling";
+
+const LONGEST_PART = 20;
+const MOST_PARTS = 6;
+
+/** The ways to read a word as catalog words run together: "poolparty" as "pool", "party". */
+export function splitsOf(word: string, lexicon: Lexicon): string[][] {
+  const fewest = new Map<number, string[] | undefined>();
+
+  function waysFrom(from: number): string[][] {
+    const ways = [];
+    for (let to = from + 1; to < word.length && to <= from + LONGEST_PART; to++) {
+      const head = word.slice(from, to);
+      const rest = lexicon.has(head) && fewestFrom(to);
+      if (rest && rest.length < MOST_PARTS) ways.push([head, ...rest]);
+    }
+    return ways;
+  }
+
+  function fewestFrom(from: number): string[] | undefined {
+    if (!fewest.has(from)) {
+      const whole = formsOf(word.slice(from)).find((form) => lexicon.has(form));
+      fewest.set(from, whole ? [whole] : waysFrom(from).sort((a, b) => a.length - b.length)[0]);
+    }
+    return fewest.get(from);
+  }
+
+  return waysFrom(0);
+}
+
+/** The postings of the parts, wherever they stand next to each other in this order. */
+export function postingsInARow(parts: (readonly number[])[]): number[] {
+  const rarestFirst = [...parts.entries()].sort(([, a], [, b]) => a.length - b.length);
+  let starts: Set<number> | undefined;
+  for (const [offset, postings] of rarestFirst) {
+    const kept = new Set<number>();
+    for (const posting of postings)
+      if (!starts || starts.has(posting - offset)) kept.add(posting - offset);
+    if (kept.size === 0) return [];
+    starts = kept;
+  }
+  return [...(starts ?? [])].flatMap((start) => parts.map((_, offset) => start + offset));
+}

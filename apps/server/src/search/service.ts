@@ -1,0 +1,80 @@
+import {
+  foldedWords,
+  SEARCH_FILTERS,
+  SEARCH_LIMITS,
+  type SearchAnswer,
+  type SearchItem,
+  type SearchQuery,
+  type TasteProfile,
+} from "@city-events/core";
+import { z } from "zod";
+import { venueCard } from "../catalog/cards";
+import { readCursor, toPage } from "../platform/cursor";
+import type { Catalog } from "./index/catalog";
+import { cardOfEvent } from "./index/items";
+import { KEPT_AFTER_END } from "./live-index";
+import { Search, type Finding } from "./query/find";
+import type { Onlooker } from "./query/matches";
+import { wordsIn } from "./query/words";
+import { conceptsFor } from "./text/vocabulary";
+
+/** Later pages are taken at the first page's time, so that results do not shift between them. */
+const Cursor = z.object({ score: z.number(), start: z.number(), tie: z.string(), now: z.number() });
+
+function textOf(item: SearchItem): string {
+  return item.type === "event"
+    ? `${item.title} ${item.venue.name} ${item.venue.neighborhood ?? ""}`
+    : `${item.name} ${item.neighborhood ?? ""} ${item.address ?? ""}`;
+}
+
+/** Only words of the page are given: the others may come from what this user may not see. */
+function marksOn(items: SearchItem[], { plan, readings }: Finding): string[] {
+  const telling = readings.filter((_, at) => (plan.required | ~plan.filler) & (1 << at));
+  const terms = new Set(telling.flatMap((ways) => ways.flatMap((reading) => reading.terms)));
+  if (terms.size === 0) return [];
+  const isMarked = (word: string) => terms.has(word) || conceptsFor(word).some((c) => terms.has(c));
+  return [...new Set(foldedWords(items.map(textOf).join(" ")))].filter(isMarked);
+}
+
+function filtersWorthRemoving(catalog: Catalog, query: SearchQuery, who: Onlooker) {
+  return SEARCH_FILTERS.filter((filter) => query[filter]?.length)
+    .map((filter) => {
+      const { total } = new Search(catalog, { ...query, [filter]: undefined }, who).run();
+      return { filter, total };
+    })
+    .filter(({ total }) => total > 0);
+}
+
+export function search(
+  catalog: Catalog,
+  query: SearchQuery,
+  viewer: { id: string; tastes: TasteProfile },
+  now: number,
+): SearchAnswer {
+  const after = readCursor(Cursor, query.cursor);
+  const isRecent = after && after.now <= now && after.now > now - KEPT_AFTER_END;
+  const who = { id: viewer.id, now: isRecent ? after.now : now };
+  const finding = new Search(catalog, query, who, after).run();
+  const { plan, total } = finding;
+  const page = toPage(finding.leaders, SEARCH_LIMITS.pageSize, ({ score, start, tie }) => ({
+    score,
+    start,
+    tie,
+    now: who.now,
+  }));
+  const items = page.items.map(({ item, moreDates }) =>
+    item.type === "event"
+      ? Object.assign(cardOfEvent(item, viewer.tastes), { more_dates: moreDates })
+      : venueCard(item, viewer.tastes),
+  );
+  return {
+    items,
+    total,
+    facets: finding.facets.toAnswer(),
+    next_cursor: page.next_cursor,
+    inferred: plan.phrases.map(({ filter, label, text }) => ({ filter, label, words: text })),
+    left_out: total > 0 ? wordsIn(plan.words, plan.leftOut).map(({ typed }) => typed) : [],
+    without: total > 0 ? [] : filtersWorthRemoving(catalog, query, who),
+    marks: marksOn(items, finding),
+  };
+}
