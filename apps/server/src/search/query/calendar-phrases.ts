@@ -171,7 +171,10 @@ const RULES: Rule[] = [
     `at night|(?:de|(?:por|en) la) noche|(?<=(?:${WEEKDAY}|tomorrow|manana|weekend) )(?:nights?|nite|noche)`,
     () => during("Night", "evening", "late"),
   ],
-  ["(1[0-2]|0?[1-9])(?: [0-5]\\d)? ?(am|pm)", ([hour, half], now) => atHour(Number(hour), half, now)],
+  [
+    "(1[0-2]|0?[1-9])(?: [0-5]\\d)? ?(am|pm)",
+    ([hour, half], now) => atHour(Number(hour), half, now),
+  ],
 ];
 
 const COMPILED = RULES.map(

@@ -49,15 +49,21 @@ export class Search {
 
     // Near matches go back to the strict readings, so as not to pile one guess on another.
     const parts = partsThatMatch(catalog, strict.readings, strict.plan.required, who);
-    const hasMoreToSay = strict.plan.phrases.length > 0 || !(strict.plan.required & ~strict.plan.filler);
+    const hasMoreToSay =
+      strict.plan.phrases.length > 0 || !(strict.plan.required & ~strict.plan.filler);
     if (parts.length === 0 && hasMoreToSay && this.onlyWeakWords(strict.plan)) parts.push(0);
     let first: Finding | undefined;
     for (const part of parts) {
-      const near = this.attempt(withoutWords(strict.plan, strict.plan.required & ~part), strict.readings);
+      const near = this.attempt(
+        withoutWords(strict.plan, strict.plan.required & ~part),
+        strict.readings,
+      );
       if (near?.total) return near;
       first ??= near;
     }
-    return first ?? this.find(strict.plan, strict.readings, this.match(strict.plan, strict.readings));
+    return (
+      first ?? this.find(strict.plan, strict.readings, this.match(strict.plan, strict.readings))
+    );
   }
 
   private onlyWeakWords({ required, words }: Plan): boolean {

@@ -59,7 +59,9 @@ export class Matches {
     const matches = Matches.blank(catalog);
     const sizeOf = (at: number) => readings[at]!.reduce((sum, r) => sum + r.postings.length, 0);
     const isRequired = (at: number) => (required & (1 << at)) !== 0;
-    const rarestFirst = [...readings.keys()].filter(isRequired).sort((a, b) => sizeOf(a) - sizeOf(b));
+    const rarestFirst = [...readings.keys()]
+      .filter(isRequired)
+      .sort((a, b) => sizeOf(a) - sizeOf(b));
     let soFar = 0;
     for (const at of rarestFirst) {
       matches.tally(readings[at]!, at, soFar, 1);

@@ -71,7 +71,7 @@ export function phrasesIn(words: Word[], doubtful: WordSet, now: number): Phrase
   });
   const sentence = spelled.join(" ");
   const phrases: Phrase[] = [];
-  for (let at = 0, offset = 0; at < words.length; ) {
+  for (let at = 0, offset = 0; at < words.length;) {
     // A lone "sun" or "mon" is more likely the start of a name.
     const isStub = words.length === 1 && sentence.length <= 3 && sentence !== "hoy";
     const found = isStub

@@ -122,7 +122,8 @@ export function readingsOf(words: Word[], lexicon: Lexicon, { optional, lenient 
       reader.whole(joined);
       if (to === last) reader.begun(joined);
       if (to === last && hasUnknown) reader.begunSaying(joined);
-      const isPairOfWords = to === from + 1 && words[from]!.text.length > 2 && words[to]!.text.length > 2;
+      const isPairOfWords =
+        to === from + 1 && words[from]!.text.length > 2 && words[to]!.text.length > 2;
       if (lenient && isPairOfWords) reader.mistyped(joined);
       for (let at = from; at <= to; at++) readings[at]!.push(...reader.readings);
     }

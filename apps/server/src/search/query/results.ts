@@ -35,7 +35,13 @@ function seriesNotes(size: number) {
 }
 
 /** The one pass over the matches that filters them, counts the facets and ranks a page. */
-export function resultsOf(catalog: Catalog, plan: Plan, matches: Matches, now: number, after?: Rank): Results {
+export function resultsOf(
+  catalog: Catalog,
+  plan: Plan,
+  matches: Matches,
+  now: number,
+  after?: Rank,
+): Results {
   const { columns, items } = catalog;
   const { series, start, bucket, hood } = columns;
   const filters = filtersOf(plan);

@@ -38,7 +38,8 @@ export class Sieve {
   misses(slot: number): number {
     const { columns, day, time, hoods } = this;
     let misses = hoods && !hoods[columns.hood[slot]!] ? Miss.hoods : 0;
-    if (columns.start[slot] === TIMELESS) return misses | (day ? Miss.day : 0) | (time ? Miss.time : 0);
+    if (columns.start[slot] === TIMELESS)
+      return misses | (day ? Miss.day : 0) | (time ? Miss.time : 0);
     if (time && !(time & (1 << columns.bucket[slot]!))) misses |= Miss.time;
     // A time filter goes by the start, so with one a fair is found on its first day only.
     if (day && !this.startsOnDay(slot) && (time || !this.runsOnDay(slot, day))) misses |= Miss.day;
@@ -48,7 +49,9 @@ export class Sieve {
   startsOnDay(slot: number): boolean {
     const { columns, day } = this;
     if (!day) return true;
-    return startsIn(columns, slot, day) && (day.weekdays & weekdayBit(columns.firstDay[slot]!)) !== 0;
+    return (
+      startsIn(columns, slot, day) && (day.weekdays & weekdayBit(columns.firstDay[slot]!)) !== 0
+    );
   }
 
   private runsOnDay(slot: number, day: Days): boolean {
