@@ -6,6 +6,7 @@ import type { AddressInfo } from "node:net";
 import { syncEditors } from "./auth/queries";
 import { closeContext, openContext, type Context } from "./context";
 import { api } from "./http/api";
+import { appLinks } from "./http/app-links";
 import { isLoopback, publicOrigin } from "./http/origin";
 import { webApp } from "./http/web-app";
 import { startChores } from "./platform/chores";
@@ -79,7 +80,10 @@ export async function startServer(
     const ctx = await openContext(platform, publicOrigin(config, port), swaps);
     const stopChores = startChores(ctx, chores);
     listener = getRequestListener(
-      new Hono().route("/api", api(ctx, routes)).route("/", webApp()).fetch,
+      new Hono()
+        .route("/api", api(ctx, routes))
+        .route("/.well-known", appLinks(config))
+        .route("/", webApp()).fetch,
     );
     return {
       ctx,

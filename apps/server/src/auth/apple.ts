@@ -25,7 +25,7 @@ const KEYS_OUT_OF_REACH = [errors.JWKSTimeout.code, errors.JWKSInvalid.code, err
 
 export async function verifyAppleToken(
   { identity_token, nonce }: { identity_token: string; nonce: string },
-  expected: { keys: AppleKeys; audience: string[]; now: Date },
+  expected: { keys: AppleKeys; audience: string; now: Date },
 ) {
   const { payload } = await jwtVerify(identity_token, expected.keys, {
     algorithms: ["RS256"],

@@ -100,9 +100,8 @@ export async function signInWithApple(
   credential: { identity_token: string; nonce: string; display_name?: string },
   address: string,
 ) {
-  const audience = ctx.config.appleClientIds;
-  if (audience.length === 0)
-    throw againstRule("apple_off", "Apple sign-in is not set up. Use email.");
+  const audience = ctx.config.phoneApp.id;
+  if (!audience) throw againstRule("apple_off", "Apple sign-in is not set up. Use email.");
   await ctx.limit(SIGN_IN_LIMITS.triesByAddress, address);
   const apple = await verifyAppleToken(credential, {
     keys: ctx.appleKeys,

@@ -1,5 +1,6 @@
 import { LENGTH_WITH_NO_END } from "@city-events/core";
 import { and, asc, eq, gt, isNull, ne, or, sql } from "drizzle-orm";
+import { EventEmitter } from "node:events";
 import { ADVISORY_LOCKS, only, type Db } from "../platform/database/db";
 import { events, venues } from "../platform/database/schema/catalog";
 import { eventCardColumns } from "./cards";
@@ -9,15 +10,20 @@ export interface Onlooker {
   isEditor: boolean;
 }
 
+/** Tells of this process's own commits at once: a notification can lose the race with a search. */
+export const ownWrites = new EventEmitter<{ committed: [Db] }>();
+
 /**
  * A transaction that may change events or venues. Such transactions take turns, so revisions
  * commit in order and no search index misses one. Taking the turn first avoids deadlocks.
  */
-export function catalogWrite<T>(db: Db, work: (tx: Db) => Promise<T>): Promise<T> {
-  return db.transaction(async (tx) => {
+export async function catalogWrite<T>(db: Db, work: (tx: Db) => Promise<T>): Promise<T> {
+  const result = await db.transaction(async (tx) => {
     await tx.execute(sql`select pg_advisory_xact_lock(${ADVISORY_LOCKS.catalog})`);
     return work(tx);
   });
+  ownWrites.emit("committed", db);
+  return result;
 }
 
 type Items = typeof events | typeof venues;

@@ -15,7 +15,7 @@ import {
 import { requireVenue } from "./read-service";
 import { eventColumns, venueColumns } from "./rows";
 
-const ADDED_EVENTS = { what: "events added", most: 200, minutes: 24 * 60 };
+export const ADDED_EVENTS = { what: "events added", most: 200, minutes: 24 * 60 };
 
 async function checkVenue(
   tx: Db,

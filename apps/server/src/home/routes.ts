@@ -1,3 +1,7 @@
-import type { Route } from "../http/route";
+import { endpoints, pointOf } from "@city-events/core";
+import { route } from "../http/route";
+import { home } from "./service";
 
-export const homeRoutes: Route[] = [];
+export const homeRoutes = [
+  route(endpoints.home.get, ({ ctx, viewer, query }) => home(ctx, viewer.tastes, pointOf(query))),
+];

@@ -32,7 +32,20 @@ const Settings = z.object({
   EDITOR_EMAILS: commaList(Email).default([]),
   SMTP_URL: url(/^smtps?$/, "smtps://user:password@mail.example.com").optional(),
   MAIL_FROM: z.string().includes("@", "write an address such as hello@example.com").optional(),
-  APPLE_CLIENT_IDS: commaList(z.string()).default([]),
+  APP_ID: z
+    .string()
+    .regex(/^[a-z][\w-]*(\.[\w-]+)+$/i, "write an id such as com.example.cityevents")
+    .optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, "write the team's 10 letters and digits")
+    .optional(),
+  ANDROID_CERT_SHA256: commaList(
+    z
+      .string()
+      .toUpperCase()
+      .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, "write 32 hex pairs with colons"),
+  ).default([]),
   PAYMENT_GATEWAY: z.string().optional(),
   FETCH_ONLY: commaList(
     z
@@ -101,7 +114,11 @@ export function readConfig(rawFlags: Flags, env: NodeJS.ProcessEnv = process.env
       : settings.EDITOR_EMAILS,
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
-    appleClientIds: settings.APPLE_CLIENT_IDS,
+    phoneApp: {
+      id: settings.APP_ID,
+      appleTeam: settings.APPLE_TEAM_ID,
+      androidCertificates: settings.ANDROID_CERT_SHA256,
+    },
     paymentGateway: settings.PAYMENT_GATEWAY,
     fetchOnly: settings.FETCH_ONLY,
     trustedProxies: settings.TRUSTED_PROXIES,

@@ -1,8 +1,9 @@
-import { and, eq, notExists, sql } from "drizzle-orm";
+import { and, eq, isNull, notExists, sql } from "drizzle-orm";
 import { isPublic } from "../catalog/queries";
 import type { Db } from "../platform/database/db";
 import { events, images, venues } from "../platform/database/schema/catalog";
 import { profiles, signInRequests } from "../platform/database/schema/people";
+import { orders } from "../platform/database/schema/tickets";
 
 /** What was approved stays, with no author. What only its creator could see goes with them. */
 export async function deletePrivateAdditions(tx: Db, userId: string) {
@@ -12,6 +13,13 @@ export async function deletePrivateAdditions(tx: Db, userId: string) {
     .delete(venues)
     .where(and(eq(venues.created_by, userId), sql`not ${isPublic(venues)}`, unused));
   await tx.delete(images).where(and(eq(images.owner_id, userId), eq(images.is_public, false)));
+}
+
+/** An order in which money moved, or may yet, stays. */
+export async function deleteFailedOrders(tx: Db, userId: string) {
+  await tx
+    .delete(orders)
+    .where(and(eq(orders.user_id, userId), eq(orders.status, "failed"), isNull(orders.ask_at)));
 }
 
 /** Foreign keys take the rest with it: see `ownedBy` and `creditedTo`. */

@@ -11,7 +11,10 @@ let server, keys;
 beforeAll(async () => {
   keys = await generateKeyPair("RS256");
   const appleKeys = createLocalJWKSet({ keys: [await exportJWK(keys.publicKey)] });
-  server = await startTestServer({ env: { APPLE_CLIENT_IDS: APP_ID }, swaps: { appleKeys } });
+  server = await startTestServer({
+    env: { APP_ID, APPLE_TEAM_ID: "ABCDE12345" },
+    swaps: { appleKeys },
+  });
 });
 afterAll(() => server.stop());
 
@@ -68,4 +71,13 @@ test("only a verified email links to an account, or makes an editor", async () =
     signIn(await credential({ email: EDITOR_EMAIL, email_verified: "true" })),
   );
   expect(verified.profile.id).toBe(editor.id);
+});
+
+test("the server vouches for the phone app, so that the mail's link opens it", async () => {
+  const wellKnown = (name) => fetch(`${server.url}/.well-known/${name}`);
+  const { applinks } = await (await wellKnown("apple-app-site-association")).json();
+  expect(applinks.details).toEqual([
+    { appIDs: [`ABCDE12345.${APP_ID}`], components: [{ "/": "/sign-in" }] },
+  ]);
+  expect((await wellKnown("assetlinks.json")).status).toBe(404);
 });

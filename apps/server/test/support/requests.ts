@@ -119,3 +119,10 @@ export function requestsFor(document, { ids, malformed }: { ids: string[]; malfo
     }),
   );
 }
+
+/** The id of every row in a dump, but for the city's own neighborhoods. */
+export function idsIn({ neighborhoods, ...tables }: Record<string, any[]>): string[] {
+  return [neighborhoods[0], ...Object.values(tables).flat()]
+    .map(({ id }) => id)
+    .filter((id) => typeof id === "string");
+}
