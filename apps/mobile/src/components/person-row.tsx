@@ -6,6 +6,7 @@ import { Row } from "./rows";
 export function PersonRow({ person, children }: { person: Person; children: ReactNode }) {
   return (
     <Row
+      clipped
       leading={<Avatar name={person.display_name} />}
       title={person.display_name}
       note={`@${person.handle}`}

@@ -55,6 +55,8 @@ interface RowProps {
   /** Makes the row a checkbox or, with `single`, a radio button. */
   checked?: boolean;
   single?: boolean;
+  /** Cuts the title and note to one line each. */
+  clipped?: boolean;
   danger?: boolean;
   disabled?: boolean;
   onPress?: () => void;
@@ -63,14 +65,17 @@ interface RowProps {
 export function Row(props: RowProps) {
   const { title, note, icon, leading, value, trailing, checked, single, danger, onPress } = props;
   const isChoice = checked !== undefined;
-  const layout = "min-h-13 flex-1 flex-row items-center gap-3 px-4 py-2.5";
+  const lines = props.clipped ? 1 : undefined;
+  const layout = `min-h-13 flex-1 flex-row items-center gap-3 py-2.5 pl-4 ${trailing ? "pr-2" : "pr-4"}`;
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} className={danger ? "text-danger" : "text-muted"} />)}
       <View className="flex-1 gap-0.5">
-        <Text tone={danger ? "danger" : "normal"}>{title}</Text>
+        <Text tone={danger ? "danger" : "normal"} numberOfLines={lines}>
+          {title}
+        </Text>
         {!!note && (
-          <Text kind="note" tone="muted">
+          <Text kind="note" tone="muted" numberOfLines={lines}>
             {note}
           </Text>
         )}

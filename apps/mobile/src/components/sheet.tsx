@@ -67,6 +67,8 @@ function Modal({ onGone, ...props }: SheetProps & { onGone: () => void }) {
     <BottomSheetModal
       ref={modal}
       accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
       stackBehavior="push"
       topInset={insets.top}
       maxDynamicContentSize={height - insets.top - GAP_ABOVE}

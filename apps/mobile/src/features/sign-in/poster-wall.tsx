@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Poster } from "@/components/poster";
 
 const POSTERS = [
@@ -7,8 +7,11 @@ const POSTERS = [
   { seed: "M", place: "-ml-18 mt-10 h-45 w-36 rotate-10" },
 ];
 
-/** Three posters, fanned out. */
+const ROOMY_FROM_HEIGHT = 620;
+
+/** Three posters, fanned out. On a short screen the form gets their room. */
 export function PosterWall() {
+  if (useWindowDimensions().height < ROOMY_FROM_HEIGHT) return <View className="grow" />;
   return (
     <View className="grow items-center justify-center py-6">
       <View className="flex-row">
