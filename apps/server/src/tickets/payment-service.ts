@@ -19,7 +19,7 @@ const withoutCardNumbers = (text: string) => text.replace(/\d(?:[ -]?\d){11,}/g,
  */
 function attempt(ctx: Context, order: OrderRow, work: () => Promise<void>): Promise<void> {
   return new Promise((resolve) => {
-    const timer = setTimeout(resolve, GATEWAY_WAIT_MS).unref();
+    const timer = setTimeout(resolve, GATEWAY_WAIT_MS);
     void work()
       .catch((error: unknown) => {
         // The message may quote any part of the card, so it loses every digit.

@@ -7,7 +7,6 @@ import { Screen } from "@/components/screen";
 import { EmptyState } from "@/components/states";
 import { dotted } from "@/lib/card-facts";
 import { now } from "@/lib/clock";
-import { toasts } from "@/store/toasts";
 import { useAction } from "@/store/use-action";
 import { usePages } from "@/store/use-pages";
 
@@ -21,7 +20,6 @@ function CheckInRow({
   const { id, user, valid } = item;
   const { run, busy } = useAction(async () => {
     onMarked((await api.points.markCheckIn({ params: { id }, body: { valid: !valid } })).valid);
-    toasts.show(valid ? "Voided, and its points taken back" : "Restored, with its points");
   });
   const title = `@${user.handle} at ${item.venue_name}`;
   const action = valid ? "Void" : "Restore";

@@ -57,9 +57,9 @@ export function DoorScreen() {
   const admit = useAction(
     async (count: number) => {
       const after = await api.tickets.admit({ body: { code, count } });
+      if (!after.barred) return setTicket(after);
       toasts.show(`Admitted ${count}`);
-      if (after.barred) type("");
-      else setTicket(after);
+      type("");
     },
     // It may have landed, so the count is looked up again before anyone else is let in.
     (failure) => {

@@ -28,7 +28,7 @@ export function EditorScreen() {
           onPress={open("/editor/pending")}
         />
         <Row
-          icon="pencil-outline"
+          icon="flag-outline"
           title="Corrections"
           value={count(waiting.data?.corrections)}
           onPress={open("/editor/corrections")}

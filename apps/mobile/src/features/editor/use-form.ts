@@ -21,20 +21,25 @@ interface FormOptions<Values, Body> {
 
 type TextKey<Values> = { [K in keyof Values]: string extends Values[K] ? K : never }[keyof Values];
 
+// JSON would print NaN, which stands for what could not be read, as null.
+const asText = (value: unknown) => (Number.isNaN(value) ? "NaN" : JSON.stringify(value));
+
+function differences<Body extends object>(before: Body, after: Body) {
+  const names = Object.keys(after) as (keyof Body)[];
+  return names.filter((name) => asText(after[name]) !== asText(before[name]));
+}
+
 export function useForm<Values, Body extends object>(
   { schema, toBody, messages }: FormRules<Values, Body>,
   { initial, edit, add }: FormOptions<Values, Body>,
 ) {
-  type Errors = Partial<Record<keyof Body, string>>;
+  type Errors = Partial<Record<keyof Body, string | null>>;
   const [typed, setTyped] = useState<Partial<Values>>({});
   const [errors, setErrors] = useState<Errors>({});
   const [saved, setSaved] = useState(false);
   const values = { ...initial, ...typed };
-  const [before, body] = [toBody(initial), toBody(values)];
-  const names = Object.keys(body) as (keyof Body)[];
-  // JSON would print what could not be read, NaN, as null.
-  const asText = (value: unknown) => (Number.isNaN(value) ? "NaN" : JSON.stringify(value));
-  const changed = names.filter((name) => asText(body[name]) !== asText(before[name]));
+  const body = toBody(values);
+  const changed = differences(toBody(initial), body);
 
   const save = useAction(
     async () => {
@@ -56,7 +61,11 @@ export function useForm<Values, Body extends object>(
     },
   );
 
-  const set = (changes: Partial<Values>) => setTyped((last) => ({ ...last, ...changes }));
+  const set = (changes: Partial<Values>) => {
+    setTyped((last) => ({ ...last, ...changes }));
+    const touched = differences(body, toBody({ ...values, ...changes }));
+    setErrors((last) => ({ ...last, ...Object.fromEntries(touched.map((name) => [name, null])) }));
+  };
   return {
     values,
     errors,

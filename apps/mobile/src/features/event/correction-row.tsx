@@ -10,7 +10,7 @@ export function CorrectionRow({ event }: { event: EventDetail }) {
     <>
       <RowGroup>
         <Row
-          icon="pencil-outline"
+          icon="flag-outline"
           title="Suggest correction"
           note={`Earn ${POINTS.correction_accepted} points when it is accepted`}
           onPress={() => setOpen(true)}

@@ -151,7 +151,10 @@ export function CorrectionSheet({ event, open, onClose }: CorrectionSheetProps) 
       <ProposalInput
         key={field}
         {...{ field, values, error }}
-        onChange={(changes) => setTyped({ ...typed, ...changes })}
+        onChange={(changes) => {
+          setTyped({ ...typed, ...changes });
+          setError(null);
+        }}
       />
     </Sheet>
   );

@@ -16,7 +16,7 @@ import { TierProgress } from "./tier-progress";
 const REASONS = {
   checkin: { icon: "location-outline", title: "Check-in" },
   event_added: { icon: "add-circle-outline", title: "Event added" },
-  correction_accepted: { icon: "pencil-outline", title: "Correction accepted" },
+  correction_accepted: { icon: "flag-outline", title: "Correction accepted" },
 } as const;
 
 const HOW_TO_EARN = `A check-in earns ${POINTS.checkin}, an approved event ${POINTS.event_added} and an accepted correction ${POINTS.correction_accepted}.`;

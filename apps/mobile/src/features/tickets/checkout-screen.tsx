@@ -91,7 +91,7 @@ function Checkout({ offer, onRefused }: { offer: TicketOffer; onRefused: () => v
       <Button
         look="accent"
         className="min-h-12"
-        label={purchase.problem ? `Try again: ${action}` : action}
+        label={purchase.problem ? "Try again" : action}
         busy={purchase.busy}
         disabled={!!tooMany}
         onPress={pay}
