@@ -22,6 +22,7 @@ async function typeCard(page: Page, number: string = TEST_CARDS.pays) {
 async function scanScreen(page: Page) {
   await expect(qr(page)).toBeVisible();
   await loadQrReader();
+  return (await readBarcodes(await page.screenshot())).map(({ text }) => text);
 }
 
 test("check 11: buying 2 with 1 seat left is blocked with Only 1 left", async ({
