@@ -40,3 +40,5 @@ export async function ok(call: ReturnType<ApiClient["get"]>) {
 
 export const tokenIn = (mailText: string) => /token=([\w-]+)/.exec(mailText)![1];
 export const codeIn = (mailText: string) => /\b\d{6}\b/.exec(mailText)![0];
+
+export const WYNWOOD = { lat: 25.8013, lng: -80.1977 };

@@ -1,14 +1,7 @@
-import { ok } from "./client";
+import { ok, WYNWOOD } from "./client";
 import { makeFriends } from "./friends";
-import { WYNWOOD } from "./server";
+import { buy, CARD } from "./payments";
 import { flyer, saveAll, share, typeIn } from "./shares";
-
-export const card = (number = "4242424242424242") => ({
-  number,
-  exp_month: 12,
-  exp_year: 2035,
-  cvc: "123",
-});
 
 /** Words that only this user's private things hold. */
 export const PRIVATE_WORDS = ["Hushed", "owner@example.com"];
@@ -69,18 +62,19 @@ export async function liveIn(server) {
   await ok(
     owner.post("/corrections", { event_id: event.id, field: "title", proposed: "Hushed Social" }),
   );
-  const order = await ok(owner.post("/orders", { event_id: event.id, qty: 2, card: card() }));
-  await owner.post("/orders", { event_id: event.id, qty: 1, card: card("4000000000000002") });
+  const order = await ok(buy(owner, event, { qty: 2 }));
+  await buy(owner, event, { card: { ...CARD, number: "4000000000000002" } });
 
   const poster = await flyer("Hushed Party", "Saturday March 20, 9 PM", "at Hushed Loft");
   const [pendingId] = (await ok(saveAll(owner, await share(owner, { images: [poster] })))).created;
   await share(owner, { images: [poster], text: "Hushed Picnic\nMarch 21, 2pm\nat Hushed Garden" });
-  const approvedId = await typeIn(owner, {
+  const typed = await typeIn(owner, {
     title: "Domino Night",
     date: "2027-03-23",
     start: "19:00",
     venue_id: venue.id,
   });
+  const [approvedId] = (await ok(typed.save())).created;
   await ok(editor.post(`/editor/events/${approvedId}/approve`));
   return { owner, friend, editor, venue, event, collection, order, pendingId, approvedId };
 }

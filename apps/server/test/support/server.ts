@@ -5,14 +5,13 @@ import { readConfig, type Flags } from "../../src/platform/config";
 import { createLog } from "../../src/platform/log";
 import type { Mail } from "../../src/platform/mail";
 import { startServer } from "../../src/server";
-import { apiClient, ok, tokenIn } from "./client";
+import { apiClient, ok, tokenIn, WYNWOOD } from "./client";
 import { createDatabase } from "./postgres";
 import { EDITOR_EMAIL } from "./process";
 
 /** Friday, noon in Miami. */
 export const NOW = "2027-03-05T12:00:00-05:00";
-export { EDITOR_EMAIL };
-export const WYNWOOD = { lat: 25.8013, lng: -80.1977 };
+export { EDITOR_EMAIL, WYNWOOD };
 
 interface Options {
   now?: string;
