@@ -1,5 +1,1 @@
-import { Screen } from "@/components/screen";
-
-export default function SearchRoute() {
-  return <Screen tab title="Search" />;
-}
+export { SearchScreen as default } from "@/features/search/search-screen";
