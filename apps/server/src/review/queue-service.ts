@@ -1,7 +1,7 @@
 import { Id, pointOf, Timestamp, type PendingEvent } from "@city-events/core";
 import { z } from "zod";
 import type { Viewer } from "../auth/viewers";
-import { eventCard } from "../catalog/cards";
+import { eventDetail } from "../catalog/read-service";
 import type { Context } from "../context";
 import { findMatches } from "../matching/events";
 import { listPendingVenues } from "../matching/queries";
@@ -29,7 +29,7 @@ async function describe(ctx: Context, editor: Viewer, rows: PendingRow[]) {
       editor,
     );
     items.push({
-      ...eventFacts(event, venue, editor),
+      ...(await eventDetail(ctx.db, event.id, editor)),
       venue_status: venue.status,
       needs_placing: isNew && !twin && !pointOf(venue),
       added_by,
@@ -38,19 +38,6 @@ async function describe(ctx: Context, editor: Viewer, rows: PendingRow[]) {
     });
   }
   return items;
-}
-
-function eventFacts(event: PendingRow["event"], venue: PendingRow["venue"], editor: Viewer) {
-  const { name: venue_name, neighborhood_id, address, lat, lng } = venue;
-  const card = eventCard({ ...event, venue_name, neighborhood_id }, editor.tastes);
-  const { venue_id, ticket_link_status, ticket_price_cents, capacity, sold, source } = event;
-  return {
-    ...card,
-    ...{ venue_id, ticket_link_status, ticket_price_cents, capacity, sold, source },
-    venue: { ...card.venue, address, lat, lng },
-    ticket_url: ticket_link_status === "verified" ? event.ticket_url : null,
-    rejection: null,
-  };
 }
 
 export async function pendingQueue(

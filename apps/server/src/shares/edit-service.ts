@@ -6,7 +6,7 @@ import type { StoredDraft } from "../platform/database/schema/shares";
 import { notFound } from "../platform/errors";
 import { applyEdits } from "./drafts";
 import { present, venuesOpenTo, withVenue } from "./inspection";
-import { checkLinks, fetchingOnce, withLinkStatus } from "./links";
+import { checkLinks, withLinkStatus } from "./links";
 import { lockShare, storeDrafts } from "./queries";
 import { untilRead } from "./service";
 
@@ -50,7 +50,7 @@ export async function storeEdits(call: ShareCall, edits: Map<string, DraftEdits>
     }),
   );
   if (edited.length < edits.size) throw notFound("draft");
-  const statuses = await checkLinks(fetchingOnce(ctx.fetcher), edited);
+  const statuses = await checkLinks(ctx, edited);
   if (statuses.size === 0) return edited;
   return asked(await changeDrafts(call, (draft) => withLinkStatus(draft, statuses)));
 }

@@ -67,7 +67,7 @@ export async function saveShare(
   const edits = new Map(body.drafts.map((draft) => [draft.id, draft]));
   await storeEdits(call, edits);
   if (body.collection_id) await requireCollection(ctx.db, viewer.id, body.collection_id);
-  for (const _ of edits) await ctx.limit(SAVED_DRAFTS, viewer.id);
+  for (let count = 0; count < edits.size; count++) await ctx.limit(SAVED_DRAFTS, viewer.id);
 
   return catalogWrite(ctx.db, async (tx) => {
     const drafts = await lockDrafts(tx, call);

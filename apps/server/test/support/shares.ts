@@ -1,29 +1,14 @@
-import { createRequire } from "node:module";
-import sharp from "sharp";
+import { render } from "../../../../packages/reader/test/support/render";
 import { ok, type ApiClient } from "./client";
 
-const fontfile = createRequire(import.meta.url).resolve(
-  "@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf",
-);
-
 /** A plain flyer: its title large, then each other line. */
-export async function flyer(title: string, ...lines: string[]) {
-  const rows = await Promise.all(
-    [title, ...lines].map(async (text, row) => {
-      const { data, info } = await sharp({
-        text: { text, fontfile, font: `Inter Bold ${row === 0 ? 104 : 46}`, rgba: true },
-      })
-        .png()
-        .toBuffer({ resolveWithObject: true });
-      const top = row === 0 ? 260 : 520 + row * 120;
-      return { input: data, top, left: Math.round((1080 - info.width) / 2) };
-    }),
-  );
-  return sharp({ create: { width: 1080, height: 1350, channels: 3, background: "#f6d365" } })
-    .composite(rows)
-    .jpeg()
-    .toBuffer();
-}
+export const flyer = (title: string, ...lines: string[]) =>
+  render({
+    words: [
+      { text: title, y: 320, size: 104 },
+      ...lines.map((text, row) => ({ text, y: 660 + row * 120, size: 46 })),
+    ],
+  });
 
 interface Shared {
   id?: string;

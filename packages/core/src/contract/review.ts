@@ -7,7 +7,7 @@ import { EventMatch } from "./shares";
 
 export const PendingEvent = z
   .object({
-    ...EventDetail.omit({ attendance: true, friends_going: true, friends_going_count: true }).shape,
+    ...EventDetail.shape,
     venue_status: z.enum(VENUE_STATUSES),
     needs_placing: z.boolean().describe("Its venue is new and has no coordinates yet"),
     added_by: Person.nullable(),

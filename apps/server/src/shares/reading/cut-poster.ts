@@ -1,5 +1,5 @@
 import { imageFormat, UnreadableInput } from "@city-events/reader";
-import { decode } from "../../../../../packages/reader/src/image/decode";
+import { decode } from "@city-events/reader/decode";
 import sharp from "sharp";
 import type { Cut } from "./messages";
 

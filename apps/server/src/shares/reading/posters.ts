@@ -22,11 +22,11 @@ export class Posters {
   }
 
   /** A poster that cannot be made is left out: the event matters more. */
-  make(source: PosterSource, inputs: ReaderInput[]): Promise<void> {
+  make(source: PosterSource, inputs: ReaderInput[], signal: AbortSignal): Promise<void> {
     const key = JSON.stringify(source);
     const made =
       this.making.get(key) ??
-      this.store(source, inputs).then(
+      this.store(source, inputs, signal).then(
         (url) => void (url && this.urls.set(key, url)),
         (err) => {
           this.making.delete(key);
@@ -37,9 +37,11 @@ export class Posters {
     return made;
   }
 
-  private async store(source: PosterSource, inputs: ReaderInput[]): Promise<string | null> {
+  private async store(source: PosterSource, inputs: ReaderInput[], signal: AbortSignal) {
     const { db, now, reader, fetcher } = this.ctx;
-    const original = "url" in source ? await fetchInput(fetcher, source.url) : inputs[source.input];
+    const original =
+      "url" in source ? await fetchInput(fetcher, source.url, signal) : inputs[source.input];
+    if (signal.aborted) return null;
     const cut: Cut = "url" in source ? { crop: null } : source;
     const bytes = original && "bytes" in original && (await reader.cutPoster(original.bytes, cut));
     if (!bytes) return null;

@@ -4,11 +4,12 @@ import type { LiveVenues } from "../../matching/venues";
 import type { ShareJob } from "../../platform/database/schema/shares";
 import type { Platform } from "../../platform/platform";
 import { blankDraft } from "../drafts";
-import { checkLinks, fetchingOnce, withLinkStatus } from "../links";
+import { inTurns } from "../in-turns";
+import { checkLinks, withLinkStatus } from "../links";
 import { Posters, type PosterSource } from "./posters";
 import { listUploads, storeFindings, type Findings } from "./queue-queries";
 import type { ReaderProcess } from "./reader-process";
-import { NOTHING_READ, readSources } from "./sources";
+import { fetchingOnce, NOTHING_READ, readSources } from "./sources";
 import { toDrafts, toProblems } from "./to-drafts";
 
 /** A share that has been under way through this many restarts may be their cause. */
@@ -86,7 +87,7 @@ class Attempt {
       }
       [this.inputs, this.reading] = [inputs, reading];
       this.showProgress();
-      if (!isComplete) void this.makePosters();
+      if (!isComplete) void this.makePosters(signal);
     });
   }
 
@@ -97,9 +98,9 @@ class Attempt {
     }));
   }
 
-  private async makePosters() {
+  private async makePosters(signal: AbortSignal) {
     const sources = toDrafts(this.reading).flatMap(({ poster }) => poster ?? []);
-    await Promise.all(sources.map((source) => this.posters.make(source, this.inputs)));
+    await inTurns(sources, (source) => this.posters.make(source, this.inputs, signal));
   }
 
   private showProgress() {
@@ -116,10 +117,10 @@ class Attempt {
   private async finish(linkProblems: ShareProblem[]) {
     const hasFailed = this.reading.events.length === 0;
     const [statuses] = await Promise.all([
-      checkLinks(this.ctx.fetcher, this.drafts()),
-      this.within(POSTERS_TAKE_MS, async () => {
-        if (hasFailed) return this.posters.make(this.fallbackPoster(), this.inputs);
-        await this.makePosters();
+      checkLinks(this.ctx, this.drafts()),
+      this.within(POSTERS_TAKE_MS, async (signal) => {
+        if (hasFailed) return this.posters.make(this.fallbackPoster(), this.inputs, signal);
+        await this.makePosters(signal);
         this.showProgress();
       }),
     ]);

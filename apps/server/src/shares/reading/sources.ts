@@ -6,17 +6,33 @@ import {
   type Reading,
 } from "@city-events/reader";
 import { findLinks, withoutLinks } from "@city-events/reader/links";
-import { FetchFailure, type Fetcher } from "../../platform/outbound/fetcher";
+import { LRUCache } from "lru-cache";
+import { FetchFailure, type Fetched, type Fetcher } from "../../platform/outbound/fetcher";
 
 const MOST_LINKS = 5;
+const FETCHES_REMEMBERED = 12;
 export const NOTHING_READ: Reading = { events: [], problems: [], pageImages: [] };
+
+/** For one share: a page that is read and then checked as a ticket link is fetched once. */
+export function fetchingOnce(fetcher: Fetcher, abandoned: AbortSignal): Fetcher {
+  const fetches = new LRUCache<string, Promise<Fetched>>({ max: FETCHES_REMEMBERED });
+  return {
+    get(url, options) {
+      const signal = AbortSignal.any([abandoned, options?.signal ?? abandoned]);
+      const fetched = fetches.get(url) ?? fetcher.get(url, { ...options, signal });
+      fetches.set(url, fetched);
+      return fetched;
+    },
+  };
+}
 
 export async function fetchInput(
   fetcher: Fetcher,
   url: string,
+  signal?: AbortSignal,
 ): Promise<ReaderInput | ShareProblem> {
   try {
-    return await fetcher.get(url);
+    return await fetcher.get(url, { signal });
   } catch (error) {
     if (error instanceof FetchFailure)
       return { slide: null, code: error.code, message: error.message };
