@@ -1,6 +1,7 @@
 import type { DraftEdits, SavedShare } from "@city-events/core";
 import { catalogWrite, findEvent, insertEvent, insertVenue } from "../catalog/queries";
 import { eventColumns, venueColumns } from "../catalog/rows";
+import { ADDED_EVENTS } from "../catalog/write-service";
 import type { Db } from "../platform/database/db";
 import type { StoredDraft } from "../platform/database/schema/shares";
 import { idTaken, Refusal } from "../platform/errors";
@@ -8,8 +9,6 @@ import { requireCollection, saveFavorite } from "../saved/service";
 import { lockDrafts, storeEdits, type ShareCall } from "./edit-service";
 import { inspect, obstacleOf, venuesOpenTo } from "./inspection";
 import { storeDrafts } from "./queries";
-
-const SAVED_DRAFTS = { what: "events saved", most: 1000, minutes: 24 * 60 };
 
 type Saved = NonNullable<StoredDraft["saved"]>;
 
@@ -65,9 +64,9 @@ export async function saveShare(
 ): Promise<SavedShare> {
   const { ctx, viewer } = call;
   const edits = new Map(body.drafts.map((draft) => [draft.id, draft]));
-  await storeEdits(call, edits);
+  const edited = await storeEdits(call, edits);
   if (body.collection_id) await requireCollection(ctx.db, viewer.id, body.collection_id);
-  for (let count = 0; count < edits.size; count++) await ctx.limit(SAVED_DRAFTS, viewer.id);
+  for (const draft of edited) if (!draft.saved) await ctx.limit(ADDED_EVENTS, viewer.id);
 
   return catalogWrite(ctx.db, async (tx) => {
     const drafts = await lockDrafts(tx, call);
