@@ -1,8 +1,8 @@
 import { endpoints, RefusalBody, type Endpoint } from "@city-events/core";
 import { OpenAPIHono } from "@hono/zod-openapi";
-import type { z } from "zod";
+import { z } from "zod";
 
-const as = (type: string, schema: z.ZodType) => ({ content: { [type]: { schema } } });
+const as = (type: string, schema: object) => ({ content: { [type]: { schema } } });
 
 export function openApiDocument(): object {
   const api = new OpenAPIHono();
@@ -13,7 +13,11 @@ export function openApiDocument(): object {
   for (const [subject, group] of Object.entries(endpoints)) {
     for (const [name, endpoint] of Object.entries<Endpoint>(group)) {
       const { method, path, summary, access, params, query, body, form, response } = endpoint;
-      const sent = body ? as("application/json", body) : form && as("multipart/form-data", form);
+      // Only zod's own converter knows what a file is.
+      const fields = form && z.toJSONSchema(form, { io: "input", target: "openapi-3.0" });
+      const sent = body
+        ? as("application/json", body)
+        : fields && as("multipart/form-data", fields);
       const session = { session: [] };
       api.openAPIRegistry.registerPath({
         method,

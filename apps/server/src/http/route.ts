@@ -20,7 +20,7 @@ export type Call<E extends Endpoint = Endpoint> = ParsedInput<E> & {
   hangUp: () => AbortSignal;
 };
 
-type Outcome<E extends Endpoint> = Answer<EndpointOutput<E>> | Response;
+export type Outcome<E extends Endpoint> = Answer<EndpointOutput<E>> | Response;
 
 export interface Route {
   endpoint: Endpoint;

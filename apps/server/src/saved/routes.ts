@@ -1,6 +1,7 @@
-import { DONE, endpoints } from "@city-events/core";
+import { DONE, endpoints, type Endpoint } from "@city-events/core";
 import { requireEvent, requireVenue } from "../catalog/read-service";
-import { route } from "../http/route";
+import { route, type Call, type Outcome } from "../http/route";
+import type { Db } from "../platform/database/db";
 import { deleteCollection, listCollections, setCollectionName } from "./queries";
 import {
   addCollection,
@@ -14,45 +15,45 @@ import {
 
 const { saved } = endpoints;
 
+type Replayed = Call<typeof saved.renameCollection>;
+
+/** A route for a write that the app may queue offline and send more than once. */
+function replayable<E extends Endpoint & Pick<typeof saved.save, "access">>(
+  endpoint: E,
+  write: (tx: Db, call: Call<E>) => Promise<Outcome<E>>,
+) {
+  return route(endpoint, (call) => {
+    const { ctx, viewer, params, query, body } = call as unknown as Replayed;
+    const request = [endpoint.method, endpoint.path, params, query, body];
+    return writeOnce(ctx, { user_id: viewer.id, write_id: query.write_id, request }, (tx) =>
+      write(tx, call),
+    );
+  });
+}
+
 export const savedRoutes = [
   route(saved.favorites, ({ ctx, viewer, query }) => favoritesPage(ctx.db, viewer, query)),
-  route(saved.save, ({ ctx, viewer, query, body }) =>
-    writeOnce(ctx, viewer.id, query.write_id, async (tx) => {
-      await (body.target_type === "event" ? requireEvent : requireVenue)(
-        tx,
-        body.target_id,
-        viewer,
-      );
-      return saveFavorite(tx, { ...body, user_id: viewer.id, now: ctx.now() });
-    }),
-  ),
-  route(saved.unsave, ({ ctx, viewer, params, query }) =>
-    writeOnce(ctx, viewer.id, query.write_id, (tx) =>
-      unsave(tx, viewer.id, params.target_id, query.collection_id).then(() => DONE),
-    ),
-  ),
   route(saved.collections, async ({ ctx, viewer }) => ({
     items: await listCollections(ctx.db, viewer.id),
   })),
-  route(saved.addCollection, ({ ctx, viewer, query, body }) =>
-    writeOnce(ctx, viewer.id, query.write_id, (tx) => addCollection(tx, viewer.id, body)),
+  replayable(saved.save, async (tx, { ctx, viewer, body }) => {
+    await (body.target_type === "event" ? requireEvent : requireVenue)(tx, body.target_id, viewer);
+    return saveFavorite(tx, { ...body, user_id: viewer.id, now: ctx.now() });
+  }),
+  replayable(saved.unsave, (tx, { viewer, params, query }) =>
+    unsave(tx, viewer.id, params.target_id, query.collection_id).then(() => DONE),
   ),
-  route(saved.orderCollections, ({ ctx, viewer, query, body }) =>
-    writeOnce(ctx, viewer.id, query.write_id, (tx) =>
-      orderCollections(tx, viewer.id, body.ids).then(() => DONE),
-    ),
+  replayable(saved.addCollection, (tx, { viewer, body }) => addCollection(tx, viewer.id, body)),
+  replayable(saved.orderCollections, (tx, { viewer, body }) =>
+    orderCollections(tx, viewer.id, body.ids).then(() => DONE),
   ),
-  route(saved.renameCollection, ({ ctx, viewer, params, query, body }) =>
-    writeOnce(ctx, viewer.id, query.write_id, async (tx) => {
-      await requireCollection(tx, viewer.id, params.id);
-      return setCollectionName(tx, params.id, body.name);
-    }),
-  ),
-  route(saved.removeCollection, ({ ctx, viewer, params, query }) =>
-    writeOnce(ctx, viewer.id, query.write_id, async (tx) => {
-      await requireCollection(tx, viewer.id, params.id);
-      await deleteCollection(tx, params.id);
-      return DONE;
-    }),
-  ),
+  replayable(saved.renameCollection, async (tx, { viewer, params, body }) => {
+    await requireCollection(tx, viewer.id, params.id);
+    return setCollectionName(tx, params.id, body.name);
+  }),
+  replayable(saved.removeCollection, async (tx, { viewer, params }) => {
+    await requireCollection(tx, viewer.id, params.id);
+    await deleteCollection(tx, params.id);
+    return DONE;
+  }),
 ];

@@ -6,22 +6,25 @@ import { readCursor, toPage } from "../platform/cursor";
 import type { Db } from "../platform/database/db";
 import { againstRule, idTaken, notFound } from "../platform/errors";
 import type { Platform } from "../platform/platform";
+import { sha256 } from "../platform/secrets";
 import { lockProfile } from "../profile/queries";
 import * as queries from "./queries";
 
-/** Runs a write in its user's turn. One that repeats a `writeId` only gets the first answer again. */
-export function writeOnce<Answer extends object>(
+/** Runs a write in its user's turn. One that repeats a `write_id` only gets the first answer again. */
+export function writeOnce<Answer>(
   { db, now }: Platform,
-  user_id: string,
-  write_id: string | undefined,
+  { user_id, write_id, request }: { user_id: string; write_id?: string; request: unknown },
   write: (tx: Db) => Promise<Answer>,
 ): Promise<Answer> {
+  const request_hash = sha256(JSON.stringify(request));
   return db.transaction(async (tx) => {
     await lockProfile(tx, user_id);
     const earlier = write_id && (await queries.findAppliedWrite(tx, user_id, write_id));
+    if (earlier && earlier.request_hash !== request_hash) throw idTaken();
     if (earlier) return earlier.answer as Answer;
     const answer = await write(tx);
-    if (write_id) await queries.insertAppliedWrite(tx, { user_id, write_id, answer, at: now() });
+    if (write_id)
+      await queries.insertAppliedWrite(tx, { user_id, write_id, request_hash, answer, at: now() });
     return answer;
   });
 }

@@ -77,6 +77,7 @@ test("a replayed write changes nothing, even after later writes", async () => {
   expect(racing).toEqual(first);
   await ok(user.delete(`/collections/${first.id}`));
   expect(await ok(user.post(path, { name: "Once" }))).toEqual(first);
+  expect((await user.post(path, { name: "Another" })).body.error.code).toBe("id_taken");
   expect(await names()).toEqual([]);
 });
 

@@ -41,7 +41,7 @@ export const listOf = <T extends z.ZodType>(item: T) => z.object({ items: z.arra
 
 /** A multipart field that may be sent several times. */
 export const repeated = <T extends z.ZodArray>(list: T) =>
-  z.preprocess((value: z.input<T> | undefined) => [value ?? []].flat(), list);
+  z.preprocess((value: z.input<T> | []) => [value].flat(), list).prefault([]);
 
 export const Done = z.object({ ok: z.literal(true) }).meta({ id: "Done" });
 export const DONE = { ok: true } as const;

@@ -55,6 +55,7 @@ export const appliedWrites = pgTable(
   {
     user_id: ownedBy(),
     write_id: uuid().notNull(),
+    request_hash: text().notNull(),
     answer: jsonb().notNull(),
     at: instant().notNull(),
   },
