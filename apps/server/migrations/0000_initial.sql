@@ -200,6 +200,7 @@ CREATE TABLE "point_entries" (
 CREATE TABLE "applied_writes" (
 	"user_id" uuid NOT NULL,
 	"write_id" uuid NOT NULL,
+	"request_hash" text NOT NULL,
 	"answer" jsonb NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "applied_writes_user_id_write_id_pk" PRIMARY KEY("user_id","write_id")
