@@ -16,7 +16,7 @@ function decodeText(bytes: Uint8Array): string {
   if (!text.slice(0, 1024).includes("\0") && !text.startsWith("%PDF")) return text;
   throw new UnreadableInput(
     "unsupported",
-    "This is not a JPEG, PNG, WebP or HEIC image, a web page, a calendar or text.",
+    "This is not a JPEG, PNG, WebP or HEIC image, a web page, a calendar or UTF-8 text.",
   );
 }
 
@@ -62,13 +62,21 @@ export async function read(inputs: ReaderInput[], options: ReadOptions): Promise
     ),
   });
   let reading: Reading | undefined;
-  for (const [input, source] of inputs.entries()) {
-    try {
-      evidence.push(...(await evidenceOf(source, input, options)));
-    } catch (error) {
-      if (!(error instanceof UnreadableInput)) throw error;
-      problems.push({ input, code: error.code, message: error.message });
-    }
+  const started = new Map<number, Promise<PromiseSettledResult<Evidence[]>[]>>();
+  const start = (input: number) => {
+    const source = inputs[input];
+    if (source && !started.has(input))
+      started.set(input, Promise.allSettled([evidenceOf(source, input, options)]));
+    return started.get(input);
+  };
+  for (const input of inputs.keys()) {
+    // The next image is decoded and searched while this one's lines are read.
+    const [current] = [start(input), start(input + 1)];
+    const [result] = (await current) ?? [];
+    if (result?.status === "fulfilled") evidence.push(...result.value);
+    else if (result?.reason instanceof UnreadableInput) {
+      problems.push({ input, code: result.reason.code, message: result.reason.message });
+    } else throw result?.reason;
     options.onProgress?.((reading = readingSoFar()));
   }
   return reading ?? readingSoFar();

@@ -1,24 +1,28 @@
 import type { Box } from "../boxes";
 import type { Raster } from "./raster";
 
-export const STRIP_HEIGHT = 48;
-
 /** One line's pixels, levelled, as blue, green and red planes from -1 to 1. */
 export interface Strip {
-  planes: Float32Array;
+  planes: Float32Array<ArrayBuffer>;
   columns: number;
+  rows: number;
 }
 
 type Colour = [number, number, number];
 
-export function cutOut({ data, width, height }: Raster, box: Box, columns: number): Strip {
-  const planes = new Float32Array(3 * STRIP_HEIGHT * columns).fill(-1);
+export function cutOut(
+  { data, width, height }: Raster,
+  box: Box,
+  columns: number,
+  rows: number,
+): Strip {
+  const planes = new Float32Array(3 * rows * columns).fill(-1);
   const [cos, sin] = [Math.cos(box.angle), Math.sin(box.angle)];
   // Large lettering is sampled several times a pixel, so that texture does not alias.
-  const samples = Math.min(3, Math.ceil(box.height / STRIP_HEIGHT / 1.5));
+  const samples = Math.min(3, Math.ceil(box.height / rows / 1.5));
   const weight = 1 / (127.5 * samples * samples);
-  for (let row = 0; row < STRIP_HEIGHT * samples; row++) {
-    const v = ((row + 0.5) / (STRIP_HEIGHT * samples) - 0.5) * box.height;
+  for (let row = 0; row < rows * samples; row++) {
+    const v = ((row + 0.5) / (rows * samples) - 0.5) * box.height;
     for (let column = 0; column < columns * samples; column++) {
       const u = ((column + 0.5) / (columns * samples) - 0.5) * box.width;
       const x = Math.max(0, Math.min(width - 1.001, box.x + u * cos - v * sin - 0.5));
@@ -32,17 +36,16 @@ export function cutOut({ data, width, height }: Raster, box: Box, columns: numbe
           (data[above + channel] ?? 0) * (1 - right) + (data[above + 3 + channel] ?? 0) * right;
         const lower =
           (data[below + channel] ?? 0) * (1 - right) + (data[below + 3 + channel] ?? 0) * right;
-        const at = (2 - channel) * STRIP_HEIGHT * columns + target;
+        const at = (2 - channel) * rows * columns + target;
         planes[at] = (planes[at] ?? 0) + (upper * (1 - down) + lower * down) * weight;
       }
     }
   }
-  return { planes, columns };
+  return { planes, columns, rows };
 }
 
-function colourAt({ planes, columns }: Strip, x: number, y: number): Colour {
-  const level = (plane: number) =>
-    ((planes[(plane * STRIP_HEIGHT + y) * columns + x] ?? 0) + 1) * 127.5;
+function colourAt({ planes, columns, rows }: Strip, x: number, y: number): Colour {
+  const level = (plane: number) => ((planes[(plane * rows + y) * columns + x] ?? 0) + 1) * 127.5;
   return [level(2), level(1), level(0)];
 }
 
@@ -58,22 +61,25 @@ function middleOf(colours: Colour[]): Colour {
 }
 
 const SAMPLES = 32;
-const LETTER_ROWS = [12, 15, 18, 21, 24, 27, 30, 33, 36];
+/** As shares of the strip's height. */
+const LETTER_ROWS = [0.25, 0.31, 0.38, 0.44, 0.5, 0.56, 0.62, 0.69, 0.75];
 
 /** The lettering's colour, which differs most from the strip's edges, and the columns that hold it. */
 export function inkOf(strip: Strip): { ink: Colour; inked: boolean[] } {
+  const { rows } = strip;
+  const letterRows = LETTER_ROWS.map((share) => Math.round(share * rows));
   const row = (y: number) =>
     Array.from({ length: SAMPLES }, (_, x) =>
-      colourAt(strip, Math.floor(((x + y / STRIP_HEIGHT) * strip.columns) / SAMPLES), y),
+      colourAt(strip, Math.floor(((x + y / rows) * strip.columns) / SAMPLES), y),
     );
-  const ground = middleOf([...row(1), ...row(STRIP_HEIGHT - 2)]);
-  const byContrast = LETTER_ROWS.flatMap(row).sort(
-    (a, b) => colourDistance(b, ground) - colourDistance(a, ground),
-  );
+  const ground = middleOf([...row(1), ...row(rows - 2)]);
+  const byContrast = letterRows
+    .flatMap(row)
+    .sort((a, b) => colourDistance(b, ground) - colourDistance(a, ground));
   const ink = middleOf(byContrast.slice(0, SAMPLES));
   const threshold = colourDistance(ink, ground) / 2;
   const inked = Array.from({ length: strip.columns }, (_, x) =>
-    LETTER_ROWS.some((y) => colourDistance(colourAt(strip, x, y), ground) > threshold),
+    letterRows.some((y) => colourDistance(colourAt(strip, x, y), ground) > threshold),
   );
   return { ink, inked };
 }

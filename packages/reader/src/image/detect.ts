@@ -1,5 +1,5 @@
 import { type Box, boxAround } from "../boxes";
-import { infer, loadModels } from "./models";
+import { infer } from "./models";
 import { edit, type Raster, toRaster } from "./raster";
 
 const TEXT_PIXEL = 0.3;
@@ -14,7 +14,7 @@ const MEAN = [0.485, 0.456, 0.406];
 const DEVIATION = [0.229, 0.224, 0.225];
 const DEGREE = Math.PI / 180;
 
-function toPlanes({ data, width, height }: Raster): Float32Array {
+function toPlanes({ data, width, height }: Raster): Float32Array<ArrayBuffer> {
   const size = width * height;
   const planes = new Float32Array(3 * size);
   for (let plane = 0; plane < 3; plane++) {
@@ -76,7 +76,7 @@ export async function detect(image: Raster, scale: number): Promise<Box[]> {
   const sized = (side: number) => Math.max(1, Math.round((side * scale) / STRIDE)) * STRIDE;
   const [width, height] = [sized(image.width), sized(image.height)];
   const small = await toRaster(edit(image).resize(width, height, { fit: "fill" }));
-  const map = await infer((await loadModels()).detector, toPlanes(small), width, height);
+  const map = await infer("detector", toPlanes(small), width, height);
   const [scaleX, scaleY] = [image.width / width, image.height / height];
   const boxes: Box[] = [];
   for (let at = 0; at < map.length; at++) {

@@ -47,8 +47,12 @@ export interface FoundBoxes {
 async function findInTile(tile: Raster): Promise<FoundBoxes> {
   const scaleFor = (pixels: number) =>
     Math.min(MOST_ENLARGEMENT, Math.sqrt(pixels / (tile.width * tile.height)));
-  const fine = joinRows(await detect(tile, scaleFor(FINE_PIXELS)));
   const coarseScale = scaleFor(COARSE_PIXELS);
+  const passes = await Promise.all([
+    detect(tile, scaleFor(FINE_PIXELS)),
+    detect(tile, coarseScale),
+  ]);
+  const [fine = [], coarse = []] = passes.map(joinRows);
   const isFound = (box: Box) =>
     fine.some(
       (other) =>
@@ -56,7 +60,7 @@ async function findInTile(tile: Raster): Promise<FoundBoxes> {
         coveredShare(other, box) > 0.75 &&
         other.width > 0.85 * box.width,
     );
-  const display = joinRows(await detect(tile, coarseScale)).filter(
+  const display = coarse.filter(
     (box) => Math.min(box.width, box.height) * coarseScale >= DISPLAY_HEIGHT && !isFound(box),
   );
   return { fine, display };

@@ -2,7 +2,7 @@ import { type Box, coveredShare } from "../boxes";
 import type { ImagePoster } from "../types";
 import { findBoxes, type FoundBoxes, isUpright } from "./find-lines";
 import { edit, type Raster, toRaster } from "./raster";
-import { type ReadLine, recognize } from "./recognize";
+import { isLong, type ReadLine, recognize } from "./recognize";
 
 /** The largest lines are read first, and a page of fine print is not read to its end. */
 const MOST_LINES = 160;
@@ -75,11 +75,11 @@ async function quartersToUpright(
 /** Display type that read badly often reads well from a tighter or a wider cut. */
 async function lookAgain(image: Raster, line: ReadLine): Promise<ReadLine> {
   const { box } = line;
-  const tighter = await recognize(image, { ...box, height: box.height * 0.8 }, 0.8);
+  const tighter = await recognize(image, box, { crop: 0.8, stretch: 1 });
   const best = better(line, tighter);
   const wider =
     best.score < SURE
-      ? await recognize(image, { ...box, width: box.width + box.height * 0.3 }, 1.5)
+      ? await recognize(image, { ...box, width: box.width + box.height * 0.3 }, { stretch: 1.4 })
       : best;
   return { ...better(best, wider), box };
 }
@@ -97,53 +97,61 @@ async function asTwoLines(image: Raster, line: ReadLine): Promise<ReadLine[]> {
     : [line];
 }
 
+/** A whole line from the coarse pass takes the place of its pieces, unless they read clearly better. */
+function withDisplayLine(lines: ReadLine[], whole: ReadLine): ReadLine[] {
+  const level = (box: Box) =>
+    Math.abs(box.angle - whole.box.angle) > QUARTER / 2 ? turned(box, 1) : box;
+  const rivals = lines.filter(
+    ({ box }) =>
+      Math.max(coveredShare(level(box), whole.box), coveredShare(whole.box, level(box))) > 0.6,
+  );
+  const margin = rivals.length > 1 ? 0.85 : 1;
+  const wins =
+    whole.score >= LEGIBLE &&
+    worth(whole) > margin * sum(rivals.map((line) => Math.max(0, worth(line))));
+  return wins ? [...lines.filter((line) => !rivals.includes(line)), whole] : lines;
+}
+
+/** Reads the few largest doubtful lines that pass `test` again, by `retry`. */
+async function retried(
+  lines: ReadLine[],
+  count: number,
+  test: (line: ReadLine) => boolean,
+  retry: (line: ReadLine) => Promise<ReadLine | ReadLine[]>,
+) {
+  const doubtful = lines
+    .filter((line) => line.score < SURE && test(line))
+    .sort((a, b) => areaOf(b.box) - areaOf(a.box))
+    .slice(0, count);
+  return (
+    await Promise.all(lines.map(async (line) => (doubtful.includes(line) ? retry(line) : line)))
+  ).flat();
+}
+
+const isSquat = ({ box }: ReadLine) =>
+  box.width > 0.8 * box.height && box.width < 2.8 * box.height && Math.abs(box.angle) < 0.2;
+const isLongWithDigits = ({ box, glyphs }: ReadLine) =>
+  isLong(box) && glyphs.length < 50 && glyphs.some(({ character }) => /\d/.test(character));
+const isShort = ({ glyphs }: ReadLine) => glyphs.length > 2 && glyphs.length < 24;
+
 async function readBoxes(
   image: Raster,
   { fine, display }: FoundBoxes,
   read: (box: Box) => Promise<ReadLine>,
 ) {
-  const largest = fine
-    .toSorted((a, b) => Math.min(b.width, b.height) - Math.min(a.width, a.height))
-    .slice(0, MOST_LINES);
-  let lines: ReadLine[] = [];
-  for (const box of largest) lines.push(await read(box));
-  for (const box of display) {
-    const inside = lines.filter(
-      (line) =>
-        coveredShare(
-          isUpright(box)
-            ? line.box
-            : { ...line.box, width: line.box.height, height: line.box.width },
-          box,
-        ) > 0.6,
-    );
-    const whole = await read(box);
-    const rivals = lines.filter(
-      (line) => inside.includes(line) || coveredShare(box, line.box) > 0.6,
-    );
-    // One line is preferred to its pieces, unless they read clearly better.
-    const margin = rivals.length > 1 ? 0.85 : 1;
-    if (
-      whole.score >= LEGIBLE &&
-      worth(whole) > margin * sum(rivals.map((line) => Math.max(0, worth(line))))
-    ) {
-      lines = [...lines.filter((line) => !rivals.includes(line)), whole];
-    }
-  }
-  const squat = lines.filter(
-    ({ score, box }) =>
-      score < SURE &&
-      box.width > 0.8 * box.height &&
-      box.width < 2.6 * box.height &&
-      Math.abs(box.angle) < 0.2,
+  const size = ({ width, height }: Box) => Math.min(width, height);
+  const largest = fine.toSorted((a, b) => size(b) - size(a)).slice(0, MOST_LINES);
+  const [small, large] = await Promise.all([
+    Promise.all(largest.map(read)),
+    Promise.all(display.map(read)),
+  ]);
+  const split = await retried(large.reduce(withDisplayLine, small), SPLITS, isSquat, (line) =>
+    asTwoLines(image, line),
   );
-  for (const line of squat.slice(0, SPLITS))
-    lines.splice(lines.indexOf(line), 1, ...(await asTwoLines(image, line)));
-  const doubtful = lines
-    .filter(({ score, glyphs }) => score < SURE && glyphs.length > 2)
-    .sort((a, b) => areaOf(b.box) - areaOf(a.box))
-    .slice(0, SECOND_LOOKS);
-  for (const line of doubtful) lines[lines.indexOf(line)] = await lookAgain(image, line);
+  const titled = await retried(split, SECOND_LOOKS, isShort, (line) => lookAgain(image, line));
+  const lines = await retried(titled, SECOND_LOOKS, isLongWithDigits, async (line) =>
+    better(line, await recognize(image, line.box, { stretch: 1 })),
+  );
   return lines.filter(({ score }) => score >= LEGIBLE);
 }
 

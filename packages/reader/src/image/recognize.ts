@@ -1,5 +1,5 @@
 import type { Box } from "../boxes";
-import { cutOut, inkOf, STRIP_HEIGHT } from "./cut-out";
+import { cutOut, inkOf } from "./cut-out";
 import { infer, loadModels } from "./models";
 import type { Raster } from "./raster";
 
@@ -25,11 +25,12 @@ export interface ReadLine {
 const STEP = 8;
 const NARROWEST = 32;
 const WIDEST = 1600;
-const STRETCH = 0.85;
+/** The height that the model was trained on, with lettering narrowed a little to save time. */
+const CAREFUL = { rows: 48, crop: 1, stretch: 0.85 };
+/** Long lines are plain type, which reads as well from fewer pixels. */
+const QUICK = { rows: 36, crop: 0.88, stretch: 1.13 };
+const LONG_LINE = 9;
 const HAS_A_CHANCE = 0.02;
-const LATIN = /^[!-~¡¿£€°·•À-ÿ–—‘’“”（），：！？]$/;
-
-let latinClasses: number[] | undefined;
 
 function widestBlank(inked: boolean[], from: number, to: number): number {
   let [widest, run] = [0, 0];
@@ -40,15 +41,15 @@ function widestBlank(inked: boolean[], from: number, to: number): number {
   return widest;
 }
 
-/** The likeliest Latin character at each step, without the blanks and repeats between them. */
+/** The likeliest character at each step, without the blanks and repeats between them. */
 function decodeSteps(likelihoods: Float32Array, alphabet: string[], inked: boolean[]): Glyph[] {
-  latinClasses ??= alphabet.flatMap((character, index) => (LATIN.test(character) ? [index] : []));
+  const letters = [...alphabet.keys()].slice(1, -1);
   const glyphs: Glyph[] = [];
   let [previous, space, previousColumn] = [0, 0, 0];
   for (let offset = 0; offset < likelihoods.length; offset += alphabet.length) {
     const of = (index: number) => likelihoods[offset + index] ?? 0;
     const spaceHere = of(alphabet.length - 1);
-    const contenders = of(0) > 0.5 ? [] : latinClasses.filter((index) => of(index) > HAS_A_CHANCE);
+    const contenders = of(0) > 0.5 ? [] : letters.filter((index) => of(index) > HAS_A_CHANCE);
     const [best = 0, second] = contenders.sort((a, b) => of(b) - of(a));
     const current = of(best) > Math.max(of(0), spaceHere) ? best : 0;
     const column = (offset / alphabet.length + 0.5) * STEP;
@@ -69,13 +70,21 @@ function decodeSteps(likelihoods: Float32Array, alphabet: string[], inked: boole
   return glyphs;
 }
 
-/** `stretch` widens or narrows the lettering before it is read. */
-export async function recognize(image: Raster, box: Box, stretch = STRETCH): Promise<ReadLine> {
-  const { recognizer, alphabet } = await loadModels();
-  const natural = Math.round((stretch * STRIP_HEIGHT * box.width) / box.height / STEP) * STEP;
-  const strip = cutOut(image, box, Math.max(NARROWEST, Math.min(WIDEST, natural)));
+export const isLong = ({ width, height }: Box) => width > LONG_LINE * height;
+
+/** `manner` changes how the line is cut out, for a second look. */
+export async function recognize(
+  image: Raster,
+  box: Box,
+  manner?: Partial<typeof CAREFUL>,
+): Promise<ReadLine> {
+  const alphabet = await loadModels();
+  const { rows, crop, stretch } = manner || !isLong(box) ? { ...CAREFUL, ...manner } : QUICK;
+  const natural = Math.round((stretch * rows * box.width) / box.height / STEP) * STEP;
+  const columns = Math.max(NARROWEST, Math.min(WIDEST, natural));
+  const strip = cutOut(image, { ...box, height: box.height * crop }, columns, rows);
   const { ink, inked } = inkOf(strip);
-  const likelihoods = await infer(recognizer, strip.planes, strip.columns, STRIP_HEIGHT);
+  const likelihoods = await infer("recognizer", strip.planes, columns, rows);
   const glyphs = decodeSteps(likelihoods, alphabet, inked);
   const score =
     glyphs.reduce((sum, { likelihood }) => sum + likelihood, 0) / Math.max(1, glyphs.length);

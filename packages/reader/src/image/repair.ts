@@ -35,6 +35,7 @@ function nearestExpectedWord(word: string): string {
 const REPAIRS: [RegExp, (match: string, ...groups: string[]) => string][] = [
   [/(?<=\/) (?=\/)|(?<=:\/\/) |(?<=\.(?:com|org|ly|be)\/) /gi, () => ""],
   [/(?<=\p{L}') (?=[st]\b)/giu, () => ""],
+  [/(?<=\b(?:don|can|won|ain)) t\b/gi, (rest) => rest.replace(" ", "'")],
   // 0CT, D00RS
   [
     /(?<=[a-z]{2})0(?=[a-z])|(?<=[a-z])0(?=0?[a-z]{2})(?![ap]m|th)|(?<![\d:.]|[0-9][o])0(?=[a-z]{2})(?![ap]m|th|hs|hr)/gi,
@@ -43,18 +44,16 @@ const REPAIRS: [RegExp, (match: string, ...groups: string[]) => string][] = [
   [/(?<=[a-z]{4})0\b(?![:./-]\d)/gi, () => "O"],
   [/\bl(?=[nrstm][a-z]{2})/g, () => "I"],
   [/(?<=\b\d?1)5T\b/g, () => "ST"],
+  [/(?<=[a-z])00(?=[a-z])(?![ap]m|h)/gi, () => "OO"],
   // 2O HS, 6:0oPM, 2o09
-  [/(?<=\d[:.]?)[oO]{1,2}(?=\d|\b|[apAP][mM]|[tT][hH]|[hH][sS])(?! de )/g, asDigits],
+  [/(?<=\d[:.]?)[oO]{1,2}(?=\d|\b|[apAP][mM]|[tT][hH]|[hH][sS])/g, asDigits],
   // lOPM, I0:30, Ist, MAY l5
   [
     /(?<![a-zA-Z])(?:[lI][\dlIO]?|1[lI]|[BS])(?=:[0-5O][\dO]|[apAP][mM]\b(?<![BS][aA][mM]|I[aA][mM]))|\b[lI](?=\d|st\b|ST\b)|(?<=\d)[lI](?=st\b|ST\b|th\b|TH\b|\d)/g,
     asDigits,
   ],
   [
-    new RegExp(
-      String.raw`(?<=\b${MONTH}\.? )(?:[lI][lIO]?|[lI]?[SB](?=th))(?= ?(?:st|th|,|$))`,
-      "gi",
-    ),
+    new RegExp(String.raw`(?<=\b${MONTH}\.? )(?:[lI][lIO]?|[lI]?[SB](?=th))(?=st|th|\b)`, "gi"),
     asDigits,
   ],
   [/(?<![a-zA-Z\d])S(?=\d{1,3}(?![\da-zA-Z]))(?!1,)/g, () => "$"],

@@ -2,9 +2,9 @@ import { plain, tidy } from "../words/spans";
 import { rarity } from "./lexicon";
 import type { Glyph } from "./recognize";
 
-/** The model was trained on Chinese and is shy of spaces: a likelihood of 0.05 is even odds. */
-const SHYNESS = 3;
-const WIDE_GAP = 4.5;
+/** The model was trained on Chinese and is shy of spaces: a likelihood of 0.04 is even odds. */
+const SHYNESS = 3.2;
+const WIDE_GAP = 2.8;
 const BETWEEN_DIGITS = -1.5;
 const NARROW_GAP = -2.5;
 const LEAST_ODDS = -6;

@@ -7,6 +7,7 @@ import { wordsOf } from "../words/spans";
 
 export type PlacedLine = Line & { box: Box; score: number };
 
+const GRID_NUMBERS = 16;
 const POINTS_ON = /(?:^|\b(?:live|only|en vivo) )(?:at|at the|@|en)$/i;
 
 function isReadBefore(a: Box, b: Box): boolean {
@@ -84,5 +85,7 @@ function joinPlaces(lines: PlacedLine[]): PlacedLine[] {
 }
 
 export function joinStacks(lines: PlacedLine[]): PlacedLine[] {
-  return joinPlaces(joinDates(lines));
+  // A month's grid has weekdays over its numbers, which belong to no one of them.
+  const isGrid = lines.filter(({ text }) => /^\d\d?$/.test(text)).length >= GRID_NUMBERS;
+  return joinPlaces(isGrid ? lines : joinDates(lines));
 }

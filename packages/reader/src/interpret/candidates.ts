@@ -7,6 +7,8 @@ import type { Draft } from "./drafts";
 
 /** Any name is a better start for a review than a blank. */
 const TITLE_FILLED_FROM = -4;
+/** A venue is never invented: a less likely one is only offered. */
+const VENUE_FILLED_FROM = 0.3;
 const KNOWN_VENUE_CONFIDENCE = 0.9;
 
 /** An end is as sure as the start that it was printed with. */
@@ -23,7 +25,11 @@ function untilField(choices: Choice[], start: Field): Field {
 export function toCandidate(draft: Draft, venues: KnownVenue[]): EventCandidate {
   const title = toField(draft.title, TITLE_FILLED_FROM);
   const [date, start] = [toField(draft.date), toField(draft.start)];
-  const [venue, address] = [toField(draft.venue_name), toField(draft.address)];
+  const isFilled = toField(draft.venue_name).confidence >= VENUE_FILLED_FROM;
+  const [venue, address] = [
+    toField(draft.venue_name, isFilled ? -Infinity : Infinity),
+    toField(draft.address),
+  ];
   const [lastDay, end] = [chosen(draft.date)?.until, chosen(draft.start)?.until];
   const endsOvernight =
     date.value && start.value && end && end < start.value && lastDay === addDays(date.value, 1);

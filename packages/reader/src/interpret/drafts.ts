@@ -32,7 +32,7 @@ export interface Draft extends Record<FieldName, Choice[]> {
 }
 
 /** What a page or calendar states outweighs anything read from words. */
-const STATED = 7;
+const STATED = 14;
 
 export function eachField(choices: (field: FieldName) => Choice[]): Record<FieldName, Choice[]> {
   return {

@@ -12,6 +12,8 @@ const CALENDAR_DAYS = 45;
 const ROW_TITLE_FROM = -1;
 /** A number such as 2.6 is surely a date when it stands among others. */
 const ONE_OF_A_COLUMN = 2;
+/** The name over a list of events is likelier its venue than a name over one event is. */
+const HEADS_A_LIST = 2.5;
 const NAMED_FROM = 1;
 
 const venueAfterName = ({ phrases }: Passage) =>
@@ -19,12 +21,21 @@ const venueAfterName = ({ phrases }: Passage) =>
 const isTimedName = (passage: Passage) =>
   hasName(passage) && passage.times.some(({ role }) => role === "plain");
 
-/** One day's several events: each line names its own venue or, in a line-up, its own time. */
+/** One day's several events: each line names its own venue, or its own time on a day with no name. */
 function eventsOfDay(passages: Passage[], context: Context, inLineUp: boolean): Draft[] {
   const placed = passages.filter(venueAfterName);
   const venues = new Set(placed.map((passage) => fold(venueAfterName(passage)?.name ?? "")));
   const isListing = venues.size >= (inLineUp || placed.every(isTimedName) ? 2 : 3);
-  const rows = isListing ? placed : inLineUp ? passages.filter(isTimedName) : [];
+  const timed = passages.filter(isTimedName);
+  const hasNoName = () =>
+    !chosen(
+      draftFrom(
+        passages.filter((passage) => !timed.includes(passage)),
+        context,
+      ).title,
+      0,
+    );
+  const rows = isListing ? placed : inLineUp || (timed.length > 2 && hasNoName()) ? timed : [];
   if (rows.length < 2) return [draftFrom(passages, context, inLineUp)];
   const day = draftFrom(
     passages.filter((passage) => !rows.includes(passage) || passage.dates.length > 0),
@@ -75,7 +86,10 @@ export function draftsFrom(passages: Passage[], context: Context): Draft[] {
   // A venue that only one row names was meant for all of them, though less surely.
   const lone = placed.length === 1 ? shifted(placed[0]?.venue_name ?? [], -1.5) : [];
   const common = draftFrom(sections.shared, context);
-  const shared = { ...common, venue_name: [...common.venue_name, ...lone] };
+  const shared = {
+    ...common,
+    venue_name: [...shifted(common.venue_name, common.isTyped ? HEADS_A_LIST : 0), ...lone],
+  };
   const inherited = FIELDS.filter(
     (field) => field !== "date" && (field !== "title" || titled.length < 2),
   );

@@ -1,6 +1,7 @@
 import { SIMILAR_TITLE, titleSimilarity } from "../similarity";
 import { chosen, ranked, shifted } from "./choices";
 import { type Draft, eachField, type FieldName, filledFrom } from "./drafts";
+import { isDatedEvent, isUndatedEvent } from "./events";
 
 /** A title this sure is a name in its own right, and not the best of a slide's leftovers. */
 const OWN_TITLE = 1;
@@ -81,29 +82,15 @@ function isCover(draft: Draft, all: Draft[]): boolean {
   return days.filter((day) => day >= span.value && day <= (span.until ?? "")).length > 1;
 }
 
-/** A date makes an event. So does a time with a name, when nothing else in the share has a date. */
-function eventTest(drafts: Draft[]): (draft: Draft) => boolean {
-  const isDated = (draft: Draft) =>
-    !!chosen(draft.date, 0) ||
-    (!!chosen(draft.date) && !!(chosen(draft.start) ?? chosen(draft.venue_name)));
-  if (drafts.some(isDated)) return (draft) => isDated(draft) || draft.isStated;
-  const hasHours = ({ date }: Draft) => date.some(({ score }) => score < -2);
-  return (draft) =>
-    draft.isStated ||
-    (!!chosen(draft.start) &&
-      !!chosen(draft.title) &&
-      !hasHours(draft) &&
-      (draft.isTyped || !!(chosen(draft.venue_name) ?? chosen(draft.price_text))));
-}
-
 /** The events of a whole share, given each input's drafts. Drafts of one input never merge. */
 export function mergeInputs(inputs: Draft[][]): Draft[] {
   const all = inputs.flat();
   const covers = inputs.flatMap((drafts) =>
     drafts.length === 1 && drafts[0] && isCover(drafts[0], all) ? drafts : [],
   );
-  const couldBeEvent = eventTest(all);
-  const isEvent = (draft: Draft) => couldBeEvent(draft) && !covers.includes(draft);
+  const couldBeEvent = all.some(isDatedEvent) ? isDatedEvent : isUndatedEvent;
+  const isEvent = (draft: Draft) =>
+    (draft.isStated || couldBeEvent(draft)) && !covers.includes(draft);
   let events: Draft[] = [];
   for (const drafts of inputs) {
     const added: Draft[] = [];
@@ -125,12 +112,16 @@ export function mergeInputs(inputs: Draft[][]): Draft[] {
       if (shareTitle(event, extra)) return joined(event, extra);
       if (events.length > 1)
         return isAboutOne ? event : filledFrom(event, extra, PLACE_AND_TICKETS);
-      return filledFrom({ ...event, poster: event.poster ?? extra.poster }, extra, [
-        ...PLACE_AND_TICKETS,
-        "title",
-        "start",
-        "price_text",
-      ]);
+      return filledFrom(
+        {
+          ...event,
+          poster: chosen(event.title, OWN_TITLE)
+            ? (event.poster ?? extra.poster)
+            : (extra.poster ?? event.poster),
+        },
+        extra,
+        [...PLACE_AND_TICKETS, "title", "start", "price_text"],
+      );
     });
   }
   return events;

@@ -33,7 +33,9 @@ function textsOf(passage: Passage, venue: VenueChoice | undefined): string[] {
   const { phrases, dates, times, prices, links, addresses, decoys, text } = passage;
   const mentions = [...dates, ...times, ...prices, ...links, ...addresses, ...decoys];
   const isLoneWeekday = phrases.length === 0 && mentions.length === 1 && dates[0]?.form === "bare";
-  if (isLoneWeekday || /^[&+]$/.test(text)) return [text];
+  // "Time" and "Music" are labels only with a colon.
+  const isLoneWord = phrases.length + mentions.length === 0 && /^(?:[&+]|\p{L}+)$/u.test(text);
+  if (isLoneWeekday || isLoneWord) return [text];
   const parts = phrases.flatMap((phrase) =>
     venue?.span.from ? apartFromVenue(phrase, venue) : [phrase.text],
   );

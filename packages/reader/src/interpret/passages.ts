@@ -67,7 +67,7 @@ function unstacked(lines: Line[]): Line[] {
 export function toPassages(lines: Line[], source: Pick<Origin, "input" | "from">): Passage[] {
   let row = 0;
   const passages = unstacked(lines.slice(0, MOST_LINES)).flatMap((line) => {
-    const scans = scansOf(line);
+    const scans = row < MOST_LINES ? scansOf(line).slice(0, MOST_LINES) : [];
     if (scans.length === 0) row += 0.8;
     return scans.map((scanned) => ({
       ...line,

@@ -15,6 +15,7 @@ type Layout = "beside" | "below" | "above";
 
 const median = (values: number[]) =>
   values.toSorted((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
+const sizeOf = ({ letterHeight, box }: Passage) => letterHeight ?? box.height;
 const keyOf = ({ month, day, weekday, daysAhead }: DateMention) =>
   day ? `${month}/${day}` : `${weekday ?? `+${daysAhead}`}`;
 
@@ -47,7 +48,7 @@ function anchorsIn(passages: Passage[]): Passage[] {
         ? []
         : dated.filter(({ date }) => !hasDay(date));
   const families = candidates.map(({ passage }) =>
-    candidates.filter((other) => likeness(other.passage.box.height, passage.box.height) > 0.62),
+    candidates.filter((other) => likeness(sizeOf(other.passage), sizeOf(passage)) > 0.6),
   );
   const family = families.sort((a, b) => b.length - a.length)[0] ?? [];
   const rows = family.filter(

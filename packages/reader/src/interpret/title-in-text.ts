@@ -50,12 +50,28 @@ export function apartFromVenue(phrase: Phrase, venue: VenueChoice | undefined): 
   return parts.map((part) => part.trim()).filter(Boolean);
 }
 
+/** A first line that is only a weekday, over a date on another. */
+function isBandNamedForDay(passage: Passage, [first, ...rest]: Passage[]): boolean {
+  const [day] = passage.dates;
+  const isOtherDay = ({ dates }: Passage) =>
+    dates.some((date) => date.day && date.weekday !== undefined && date.weekday !== day?.weekday);
+  return (
+    passage === first &&
+    day?.form === "bare" &&
+    passage.phrases.length === 0 &&
+    rest.some(isOtherDay)
+  );
+}
+
 /** In a message or on a page, the title comes early, is capitalized and is not talk. */
 export function titlesInText(passages: Passage[], venue: VenueChoice | undefined): Choice[] {
   const firstDetail = passages.find(({ dates, times }) => dates.length + times.length > 0);
   let first: Phrase | undefined;
   return passages.flatMap((passage) =>
-    passage.phrases.flatMap((phrase) =>
+    (isBandNamedForDay(passage, passages)
+      ? [{ text: passage.text, from: 0, to: passage.text.length }]
+      : passage.phrases
+    ).flatMap((phrase: Phrase) =>
       apartFromVenue(phrase, venue)
         .flatMap(titleNames)
         .filter(({ text }) => letterCount(text) >= 2 || /\d{3}/.test(text))

@@ -1,5 +1,5 @@
 import { fold, foldedWords, topicsIn } from "@city-events/core";
-import { likeness } from "../boxes";
+import { likeness, placeOf } from "../boxes";
 import { skeleton } from "../similarity";
 import { isAreaName } from "../words/addresses";
 import { isTitleCased, readableCase } from "../words/casing";
@@ -23,50 +23,55 @@ import { hasDay } from "./when";
 import type { VenueChoice } from "./where";
 
 export const WEIGHTS = {
-  base: -0.8,
+  base: 0,
   // How much it stands out
-  largestLine: 1.6,
-  smallestLine: 0.7,
-  areaShare: 4,
-  lowOnPage: -0.4,
-  firstOfItsSize: 1.8,
-  pageShare: 0.5,
+  largestLine: 1.3,
+  smallestLine: 1,
+  areaShare: 3.8,
+  lowOnPage: -0.5,
+  firstOfItsSize: 1.7,
+  pageShare: 0.9,
   inRow: 0.6,
-  opensRow: 1.3,
-  sideways: -2.5,
+  opensRow: 0.9,
+  sideways: -2.7,
   // Whether its lines belong together, and no others do
-  sizesDiffer: -3.3,
-  inksDiffer: -0.5,
-  linesApart: -2,
-  leavesLineAbove: -2.5,
-  leavesLineBelow: -1.8,
-  severalActs: -0.2,
+  sizesDiffer: -4,
+  inksDiffer: -0.2,
+  linesApart: -1.4,
+  leavesLineAbove: -2.4,
+  leavesLineBelow: -2.1,
+  severalActs: -0.5,
+  lockedUp: 1.7,
+  unevenGaps: -2.5,
+  garbledLine: -1.4,
+  onlyVenue: -1.7,
+  largeAndClear: -0.3,
   skipsWord: -2.1,
   sharesLineWithDate: -1.5,
-  partOfLine: -1.5,
-  sharesLineWithDetails: -1.2,
-  manyLines: 0.5,
+  partOfLine: -1.7,
+  sharesLineWithDetails: -1,
+  manyLines: 0.9,
   // What it says
-  echoed: 0.8,
+  echoed: 1.4,
   headliner: 1.2,
   smallPrintLine: -1,
-  eventWord: 1.4,
-  afterEventWord: -1.6,
-  introduced: 1.1,
-  dangling: -1.9,
-  support: -2.7,
-  smallPrint: -4.7,
-  chatter: -0.9,
-  sentence: -1.1,
-  venue: -3.2,
-  area: -3,
-  day: -4.2,
-  oneWord: -2.4,
-  fewLetters: -2.6,
+  eventWord: 1,
+  afterEventWord: -1.1,
+  introduced: 0.9,
+  dangling: -2,
+  support: -2.6,
+  smallPrint: -4.6,
+  chatter: -1.8,
+  sentence: -0.2,
+  venue: -2.7,
+  area: -3.1,
+  day: -4.1,
+  oneWord: -2.3,
+  fewLetters: -2.7,
   extraWords: -0.3,
   // How well it was read
-  doubtfulOcr: -5.4,
-  unlistedWords: -1.7,
+  doubtfulOcr: -5.5,
+  unlistedWords: -1.4,
 };
 
 const LEADS_ON = /[,&+:/-]$|\b(?:and|of|the|de|del|y|en|with|vs|x|for|to|in|a|an)$/i;
@@ -82,6 +87,16 @@ const textOf = (stack: Name[]) => stack.map(({ text }) => text).join(" ");
 
 function inkDistance({ passage: { ink: a } }: Name, { passage: { ink: b } }: Name): number {
   return a && b ? Math.min(1, Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]) / 150) : 0;
+}
+
+/** Lines of unlike size, stretched to one width, were set as one block. */
+function isLockedUp({ box: a }: Name, { box: b }: Name): boolean {
+  const { along, gapAcross } = placeOf(b, a);
+  return (
+    likeness(a.width, b.width) > 0.72 &&
+    Math.abs(along) < 0.15 * a.width &&
+    gapAcross < 0.3 * Math.min(a.height, b.height)
+  );
 }
 
 /** From 0 to 1: how much two neighbouring lines look and read like one name. */
@@ -132,6 +147,7 @@ function signalsOf(
     Math.max(...heights) - Math.min(...heights),
     ...names.map(({ box }) => box.width),
   );
+  const steps = pairs.map((pair) => stepBetween(...pair));
   const words = foldedWords(text);
   const eventAt = stack.findIndex((name) => EVENT_WORDS.has(foldedWords(name.text).at(-1) ?? ""));
   return {
@@ -150,6 +166,18 @@ function signalsOf(
     pageShare: isRow ? 0 : Math.log(Math.min(1, (10 * big) / extent)),
     opensRow: isRow && !names.some(({ box }) => box.y < first.box.y - first.size / 2),
     inRow: isRow,
+    lockedUp: pairs.some(
+      ([upper, lower]) =>
+        likeness(upper.size, lower.size) < 0.75 &&
+        wordsOf(lower.text).length <= 2 &&
+        isLockedUp(upper, lower),
+    ),
+    unevenGaps: pairs.length > 1 && Math.max(...steps) - Math.min(...steps),
+    garbledLine:
+      stack.length > 1 &&
+      stack.some(({ passage: { spelled = 1, score = 1 } }) => spelled < 0.5 && score < 0.9),
+    onlyVenue: fold(text) === fold(venue?.value ?? ""),
+    largeAndClear: big === largest && stack.every(({ passage: { score = 1 } }) => score > 0.93),
     skipsWord: pairs.some(
       ([upper, lower]) =>
         upper.next[0] !== lower && JOINING_WORDS.has(fold(upper.next[0]?.text ?? "")),

@@ -20,7 +20,7 @@ const DATE_FORMS: Record<DateMention["form"], number> = {
 
 const DATE_WEIGHTS = {
   hasWeekday: 0.7,
-  weekdayDisagrees: -2.2,
+  weekdayDisagrees: -1.5,
   withTime: 0.8,
   aside: -5,
   partOfName: -1.3,
@@ -33,6 +33,9 @@ const DATE_WEIGHTS = {
   laterMention: -0.3,
   doubtfulOcr: -8,
 };
+
+/** A date whose weekday is wrong is always pointed out. */
+const WRONG_WEEKDAY_AT_MOST = 1;
 
 const TIME_WEIGHTS = {
   base: 2.4,
@@ -79,21 +82,31 @@ function dateChoices(passages: Passage[], context: Context): DateChoice[] {
       origin: passage.origin,
       isNight: /night|nite|noche/.test(written),
       repeats: date.form === "weekly" && !date.weekOfMonth,
-      score:
+      score: Math.min(
+        resolved.agrees ? Infinity : WRONG_WEEKDAY_AT_MOST - rank - order / 10,
         DATE_FORMS[date.form] +
-        weigh(DATE_WEIGHTS, {
-          hasWeekday: hasDay(date) && date.weekday !== undefined,
-          weekdayDisagrees: !resolved.agrees,
-          withTime: passage.times.length > 0 || isBeside(passage, timed),
-          aside: date.aside,
-          partOfName: isPartOfName(date, passage),
-          amongWords: date.form === "dotted" && passage.phrases.length > 0,
-          amongPrices: isMenu && ["dotted", "bare"].includes(date.form),
-          otherReading: rank,
-          outranked: hasCalendarDate && !hasDay(date),
-          laterMention: Math.min(order, 4),
-          doubtfulOcr: ocrDoubt(passage),
-        }),
+          weigh(DATE_WEIGHTS, {
+            hasWeekday: hasDay(date) && date.weekday !== undefined,
+            weekdayDisagrees: !resolved.agrees,
+            withTime: passage.times.length > 0 || isBeside(passage, timed),
+            aside: date.aside,
+            partOfName: isPartOfName(date, passage),
+            amongWords: date.form === "dotted" && passage.phrases.length > 0,
+            amongPrices: isMenu && ["dotted", "bare"].includes(date.form),
+            otherReading: rank,
+            outranked:
+              (hasCalendarDate && !hasDay(date)) ||
+              (date.daysAhead !== undefined &&
+                passage.dates.some(
+                  (other) =>
+                    other.weekday !== undefined &&
+                    other.from - date.to <= 2 &&
+                    other.from > date.from,
+                )),
+            laterMention: Math.min(order, 4),
+            doubtfulOcr: ocrDoubt(passage),
+          }),
+      ),
     }));
   });
 }

@@ -25,6 +25,7 @@ export const WEIGHTS = {
   afterAt: 4.4,
   afterIn: 0.4,
   handle: 2.2,
+  host: -0.3,
   opensPhrase: 1,
   known: 4.5,
   placeWord: 2.4,
@@ -36,22 +37,24 @@ export const WEIGHTS = {
   firstName: -2.2,
   largest: -1.8,
   lowercase: -0.8,
+  /** Whoever capitalizes other words would capitalize a name. */
+  lowercaseAmongCapitals: -3,
   eventWord: -1.5,
   chatter: -4,
   smallPrint: -5,
   aboutTickets: -4,
   extraWords: -0.6,
-  doubtfulOcr: -6.1,
+  doubtfulOcr: -6.2,
   // Flyers hold much more that looks like a place
-  printed: -0.7,
-  printedAfterAt: -0.7,
+  printed: -0.6,
+  printedAfterAt: -0.8,
   printedAfterEn: -3.7,
-  printedPlaceWord: 2.1,
+  printedPlaceWord: 2,
   printedBeforeAddress: -0.3,
-  printedUnderDetails: 0.7,
-  onlyPlaceWord: -3.9,
+  printedUnderDetails: 0.6,
+  onlyPlaceWord: -3.8,
   roomNumber: 3.5,
-  institution: -1.5,
+  institution: -1.6,
 };
 
 export interface VenueChoice extends Choice {
@@ -70,7 +73,9 @@ function candidatesIn(phrase: Phrase, { venues }: Context): Candidate[] {
   const isCovered = cued.some((venue) => venue.cue !== "in" && venue.from <= from);
   return [
     ...cued,
-    ...(cued.some(({ cue }) => cue === "at") && phrase.label !== "venue" ? [] : [whole]),
+    ...(cued.some(({ cue }) => cue === "at" || cue === "host") && phrase.label !== "venue"
+      ? []
+      : [whole]),
     ...(known && !isCovered && known !== whole.name && wordsOf(known).length > 1
       ? [{ name: known, from, to: from + known.length }]
       : []),
@@ -126,6 +131,7 @@ export function chooseVenue(passages: Passage[], context: Context): VenueChoice[
           afterAt: cue === "at",
           afterIn: cue === "in",
           handle: cue === "handle",
+          host: cue === "host",
           opensPhrase: cue === "at" && span.from === 0,
           known: !!known,
           placeWord: countIn(PLACE_WORDS, name) > 0,
@@ -162,6 +168,12 @@ export function chooseVenue(passages: Passage[], context: Context): VenueChoice[
           firstName: !passage.placed && !cue && isFirst,
           largest: passage.placed && !cue && passage.box.height > 0.85 * tallest,
           lowercase: !passage.placed && !wordsOf(name).some(isCapitalized),
+          lowercaseAmongCapitals:
+            !passage.placed &&
+            cue !== "handle" &&
+            !/\p{Lu}|[_.]/u.test(name) &&
+            /^\p{Lu}.* \p{Ll}+ .*[.]/u.test(passage.text) &&
+            countIn(PLACE_WORDS, name) === 0,
           eventWord: countIn(EVENT_WORDS, name) > 0,
           chatter: cue === "at" && isTitleCased(name) ? 0 : shareIn(CHATTER, name),
           smallPrint: shareIn(SMALL_PRINT, name) + Number(phrase.label === "other"),

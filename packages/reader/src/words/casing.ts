@@ -1,5 +1,5 @@
 import { fold } from "@city-events/core";
-import { INITIALISMS, JOINING_WORDS } from "./lists";
+import { INITIALISMS, JOINING_WORDS, PLACE_WORDS } from "./lists";
 import { wordsOf } from "./spans";
 
 export const isShouted = (text: string) => /\p{Lu}/u.test(text) && !/\p{Ll}/u.test(text);
@@ -39,7 +39,10 @@ export function readableCase(name: string): string {
   return words
     .map((word, index) => {
       const opens = index === 0 || /[:|+,-]$/.test(words[index - 1] ?? "");
-      const standsOut = isJumbled(word) || (isShouted(word) && word.length > 4);
+      const standsOut =
+        isJumbled(word) ||
+        (isShouted(word) &&
+          (word.length > 4 || JOINING_WORDS.has(fold(word)) || PLACE_WORDS.has(fold(word))));
       return isUniform || standsOut || (index === 0 && !/\p{Lu}/u.test(word))
         ? recase(word, opens)
         : word;

@@ -52,6 +52,7 @@ export function isPartOfName(date: DateMention, { text, times }: Scan): boolean 
   if (!isCapitalized(own)) return /^tacos? $/i.test(before);
   if (continues || date.form === "relative") return continues && date.form === "bare";
   const last = wordsOf(before).at(-1);
+  if (/s$/i.test(own) && /\d $/.test(textBefore(text, date))) return true;
   if (!last || !isCapitalized(last)) return false;
   const meetsTime = times.some(({ from }) => from >= date.to && from - date.to <= 4);
   return !meetsTime || wordsOf(before).length === 1 || /s$/i.test(own);

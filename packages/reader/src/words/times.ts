@@ -30,7 +30,7 @@ const HOURS = String.raw`(?:hr?s?|horas)\b\.?`;
 const NOON = String.raw`(?:12 ?)?(?:noon|midday|(?:del )?medio ?dia)`;
 const MIDNIGHT = String.raw`(?:12 ?)?(?:midnight|midnite|media ?noche)`;
 const NUMBER = String.raw`(?:2[0-4]|[01]?\d)(?:[:.h][0-5]\d(?::00)?|[0-5][05](?= ?(?:[ap]m|hr?s)\b)| y (?:media|cuarto))?(?!\d)`;
-const SPELLED = String.raw`(?<=\b(?:at|las?) )${anyOf(HOUR_WORDS.keys())}(?: y (?:media|cuarto)| thirty)?\b`;
+const SPELLED = String.raw`(?:(?<=\b(?:at|las?) )|(?=\w+(?: thirty)? (?:[ap]\.?m\b|o'?clock)))${anyOf(HOUR_WORDS.keys())}(?: y (?:media|cuarto)| thirty)?\b`;
 const CLOCK = String.raw`(?:${NOON}|${MIDNIGHT}|(?:${NUMBER}|${SPELLED})(?: ?(?:${AM}|${PM}|${HOURS}|o'?clock|-?ish))?)`;
 const UNTIL = String.raw`(?:-+|~|>|→|to|'?till?'?|until|thru|a(?: las?)?|hasta(?: las?| el)?)`;
 const OPEN_END = String.raw`(?:late|close|closing|sunrise|sunset|dawn|tarde|amanecer|cierre|\?+)`;

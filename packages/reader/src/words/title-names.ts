@@ -12,7 +12,7 @@ export interface TitleName {
 }
 
 const INTRODUCTION = pattern`^(?:.{0,60}\b${anyOf(
-  list(`join (?:us|me)(?: \\w+){0,3} (?:for|at), invited to, invites? you to, presents?, presenting, presenta, presentan, pres\\., tickets (?:for|to),
+  list(`join (?:us|me)(?: \\w+){0,3} (?:for|at), invited to, invites? you to, presents?, presenting, presenta, presentan, pres\\., is (?:hosting|throwing|having), tickets (?:for|to),
     don't miss(?: out on)?, check out, get ready for, welcome to, save the date(?: for)?, come (?:out |through )?(?:to|for), announcing,
     introducing, called, rsvp (?:to|for), going to, go to, (?:te|los|les) (?:invitamos|esperamos) (?:a|al|para), no te pierdas,
     acompananos (?:a|en|para), vamos al?, ven al?, just announced, reminder, fwd?, re(?=:)`),

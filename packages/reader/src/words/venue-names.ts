@@ -8,7 +8,7 @@ import { list, type Span } from "./spans";
 /** A name that "at", "@" or "en" points to. The span, within its phrase, takes in the cue. */
 export interface CuedVenue extends Span {
   name: string;
-  cue: "at" | "in" | "handle";
+  cue: "at" | "in" | "handle" | "host";
 }
 
 const CUE =
@@ -19,6 +19,7 @@ const ENDS_NAME = new Set(
   ),
 );
 const INSIDE_NAME = new Set(list("of, the, and, de, del, la, las, los, el, y, on, for"));
+const HOST = /^\S.{2,40}?(?= (?:is (?:hosting|throwing|having|doing)|hosts|presents|presenta)\b)/i;
 const MOST_WORDS = 8;
 
 /** How many of the words belong to the name that the first one starts. */
@@ -44,6 +45,12 @@ function nameLength(words: string[]): number {
 }
 
 export function cuedVenues(phrase: string): CuedVenue[] {
+  const host = HOST.exec(phrase)?.[0];
+  const hosts: CuedVenue[] = host ? [{ from: 0, to: host.length, name: host, cue: "host" }] : [];
+  return [...hosts, ...afterCues(phrase)];
+}
+
+function afterCues(phrase: string): CuedVenue[] {
   return [...phrase.matchAll(CUE)].flatMap((match): CuedVenue[] => {
     const start = match.index + match[0].length;
     const words = phrase.slice(start).split(" ");
