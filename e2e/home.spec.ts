@@ -51,6 +51,8 @@ test("each shelf holds its events, and opens as a list", async ({ page, signIn }
 
   await page.getByRole("link", { name: "This weekend, see all" }).click();
   await expect(cards(page)).toHaveText([/Saturday Social/]);
+  await button(page, "Search for more").click();
+  await expect(page.getByRole("tab", { name: "Search" })).toHaveAttribute("aria-selected", "true");
 });
 
 test("a slow answer shows the cached one first, and a failed one says so", async ({

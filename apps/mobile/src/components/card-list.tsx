@@ -8,6 +8,7 @@ import { ListEnd } from "./screen";
 interface CardListProps {
   cards: Card[];
   header?: ReactElement;
+  footer?: ReactElement;
   empty: ReactElement;
   /** It is on a tab, so it ends clear of the tab bar. */
   tab?: boolean;
@@ -16,7 +17,7 @@ interface CardListProps {
 }
 
 /** Any number of cards, with pull to refresh. */
-export function CardList({ cards, header, empty, tab, ...pull }: CardListProps) {
+export function CardList({ cards, header, footer, empty, tab, ...pull }: CardListProps) {
   return (
     <FlashList
       data={cards}
@@ -30,7 +31,12 @@ export function CardList({ cards, header, empty, tab, ...pull }: CardListProps) 
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListEmptyComponent={<View className="px-4">{empty}</View>}
-      ListFooterComponent={<ListEnd tab={tab} />}
+      ListFooterComponent={
+        <>
+          {footer}
+          <ListEnd tab={tab} />
+        </>
+      }
       {...pull}
     />
   );

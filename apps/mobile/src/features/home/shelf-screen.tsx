@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { IconButton } from "@/components/button";
+import { Button } from "@/components/button";
 import { CardList } from "@/components/card-list";
 import { Screen } from "@/components/screen";
 import { ResultsSkeleton } from "@/components/skeletons";
@@ -12,20 +12,18 @@ export function ShelfScreen() {
   const name = SHELF_NAMES.find((known) => known === params.name) ?? "tonight";
   const { home } = useHome();
   return (
-    <Screen
-      title={SHELVES[name].title}
-      actions={
-        <IconButton
-          icon="search-outline"
-          label="Search"
-          onPress={() => router.dismissTo("/search")}
-        />
-      }
-    >
+    <Screen title={SHELVES[name].title}>
       <CardList
         cards={home.data ? shelfOf(home.data, name) : []}
         refreshing={home.refreshing}
         onRefresh={home.pull}
+        footer={
+          <Button
+            label="Search for more"
+            onPress={() => router.dismissTo("/search")}
+            className="mx-4 mt-3"
+          />
+        }
         empty={
           <Loaded resource={home} skeleton={<ResultsSkeleton />}>
             {() => <EmptyState icon="calendar-outline" title={SHELVES[name].empty} />}
