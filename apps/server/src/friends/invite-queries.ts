@@ -52,10 +52,9 @@ export async function markSeen(db: Db, userId: string, ids: string[]) {
     .where(and(eq(invites.to_id, userId), inArray(invites.id, ids), not(invites.seen)));
 }
 
-/** A session has one device, and a device that changes hands follows its latest sign-in. */
-export function registerDevice(db: Db, device: typeof devices.$inferInsert) {
-  return db.transaction(async (tx) => {
-    await tx.delete(devices).where(eq(devices.session_hash, device.session_hash));
-    await tx.insert(devices).values(device).onConflictDoUpdate({ target: devices.id, set: device });
-  });
+export async function registerDevice(db: Db, device: typeof devices.$inferInsert) {
+  await db
+    .insert(devices)
+    .values(device)
+    .onConflictDoUpdate({ target: devices.session_hash, set: device });
 }

@@ -61,16 +61,17 @@ export const usedNonces = pgTable("used_nonces", {
   expires_at: instant().notNull(),
 });
 
+/** One for each session, so that signing out also ends its notifications. */
 export const devices = pgTable(
   "devices",
   {
-    id: id(),
-    user_id: ownedBy(),
     session_hash: text()
-      .notNull()
+      .primaryKey()
       .references(() => sessions.token_hash, { onDelete: "cascade" }),
+    id: uuid().notNull(),
+    user_id: ownedBy(),
     platform: text().notNull(),
     registered_at: instant().notNull(),
   },
-  (table) => [index().on(table.user_id), index().on(table.session_hash)],
+  (table) => [index().on(table.user_id)],
 );
