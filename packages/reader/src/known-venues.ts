@@ -14,13 +14,12 @@ export interface VenueMatch {
 interface Entry {
   venue: KnownVenue;
   keys: string[];
-  /** The names without words such as "Bar" and "Miami", which people leave off. */
-  cores: string[];
+  shortKeys: string[];
   street: string | null;
 }
 
 const SAME_NAME = 0.84;
-const SAME_CORE = 0.86;
+const SHORT_FORM = 0.86;
 /** Enough when the address agrees as well. */
 const LIKE_NAME = 0.6;
 const LONGEST_NAME_WORDS = 7;
@@ -56,11 +55,17 @@ function nameKey(name: string): string {
   return skeleton(words.slice(words.length > 1 && ARTICLES.has(words[0] ?? "") ? 1 : 0).join(" "));
 }
 
-function coreKey(name: string): string {
+function withoutArea(name: string): string[] {
   const words = foldedWords(name);
   const areaAt = words.findIndex((_, at) => at > 0 && isAreaName(words.slice(at).join(" ")));
-  const own = words.slice(0, areaAt < 0 ? undefined : areaAt);
-  return nameKey(own.filter((word) => !PLACE_WORDS.has(word) && word !== "and").join(" "));
+  return words.slice(0, areaAt < 0 ? undefined : areaAt);
+}
+
+/** The name without its town, and without words such as "Bar" too: people leave both off. */
+function shortKeys(name: string): string[] {
+  const own = withoutArea(name);
+  const core = own.filter((word) => !PLACE_WORDS.has(word) && word !== "and");
+  return [own, core].map((words) => nameKey(words.join(" "))).filter((key) => key.length >= 4);
 }
 
 /** The house number and street, spelled one way: "1500 sw 8 st". */
@@ -90,7 +95,7 @@ function indexOf(venues: KnownVenue[]) {
       return {
         venue,
         keys: names.map(nameKey),
-        cores: names.map(coreKey),
+        shortKeys: names.flatMap(shortKeys),
         street: streetKey(venue.address),
       };
     });
@@ -102,11 +107,11 @@ function indexOf(venues: KnownVenue[]) {
   return index;
 }
 
-function nameScore({ keys, cores }: Entry, key: string, core: string): number {
+function nameScore({ keys, shortKeys: knownShort }: Entry, key: string, short: string[]): number {
   const spelled = Math.max(...keys.map((known) => closeness(known, key)));
   // "Marea" may be Café Marea, but "Marea Hotel" is another place.
-  const isShortForm = core.length >= 4 && (cores.includes(key) || keys.includes(core));
-  return isShortForm ? Math.max(spelled, SAME_CORE) : spelled;
+  const isShortForm = knownShort.includes(key) || short.some((own) => keys.includes(own));
+  return isShortForm ? Math.max(spelled, SHORT_FORM) : spelled;
 }
 
 /**
@@ -118,15 +123,15 @@ export function matchVenue(
   place: { name?: string | null; address?: string | null },
   venues: KnownVenue[],
 ): VenueMatch | null {
-  const [key, core, street] = [
+  const [key, short, street] = [
     nameKey(place.name ?? ""),
-    coreKey(place.name ?? ""),
+    shortKeys(place.name ?? ""),
     streetKey(place.address),
   ];
   const matches = indexOf(venues).entries.flatMap((entry): (VenueMatch & { rank: number })[] => {
     const isHere = sameStreet(entry.street, street);
     if (!key) return isHere ? [{ venue: entry.venue, score: 0.8, by: "address", rank: 0 }] : [];
-    const score = nameScore(entry, key, core);
+    const score = nameScore(entry, key, short);
     const isElsewhere = !isHere && !!street && !!entry.street;
     const needed = isHere ? LIKE_NAME : isElsewhere ? 0.95 : SAME_NAME;
     return score >= needed

@@ -6,9 +6,10 @@ import { type Choice, chosen, toField } from "./choices";
 import type { Draft } from "./drafts";
 
 /** Any name is a better start for a review than a blank. */
-const TITLE_FILLED_FROM = -4;
+const TITLE_FILLED_FROM = -5;
 /** A venue is never invented: a less likely one is only offered. */
 const VENUE_FILLED_FROM = 0.3;
+const VENUE_OFFERED_FROM = -1.9;
 const KNOWN_VENUE_CONFIDENCE = 0.9;
 
 /** An end is as sure as the start that it was printed with. */
@@ -23,11 +24,11 @@ function untilField(choices: Choice[], start: Field): Field {
 }
 
 export function toCandidate(draft: Draft, venues: KnownVenue[]): EventCandidate {
-  const title = toField(draft.title, TITLE_FILLED_FROM);
+  const title = toField(draft.title, TITLE_FILLED_FROM, TITLE_FILLED_FROM);
   const [date, start] = [toField(draft.date), toField(draft.start)];
   const isFilled = toField(draft.venue_name).confidence >= VENUE_FILLED_FROM;
   const [venue, address] = [
-    toField(draft.venue_name, isFilled ? -Infinity : Infinity),
+    toField(draft.venue_name, isFilled ? -Infinity : Infinity, VENUE_OFFERED_FROM),
     toField(draft.address),
   ];
   const [lastDay, end] = [chosen(draft.date)?.until, chosen(draft.start)?.until];

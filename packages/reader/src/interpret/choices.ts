@@ -25,7 +25,7 @@ export function weigh<Name extends string>(
 const AGREEMENT = 1;
 /** A choice below this is offered, but not filled in. */
 const FILLED_FROM = -1;
-const OFFERED_FROM = -6;
+const OFFERED_FROM = -4;
 const MOST_ALTERNATIVES = 3;
 
 /** Best first, each value once. */
@@ -54,7 +54,11 @@ export function chosen<Option extends Choice>(
   return best && best.score >= from ? best : undefined;
 }
 
-export function toField(choices: Choice[], filledFrom = FILLED_FROM): Field {
+export function toField(
+  choices: Choice[],
+  filledFrom = FILLED_FROM,
+  offeredFrom = OFFERED_FROM,
+): Field {
   const options = ranked(choices);
   const best = chosen(choices, filledFrom);
   const odds = options.reduce((sum, { score }) => sum + Math.exp(score), 1);
@@ -63,7 +67,7 @@ export function toField(choices: Choice[], filledFrom = FILLED_FROM): Field {
     confidence: best ? Math.round((100 * Math.exp(best.score)) / odds) / 100 : 0,
     alternatives: options
       .slice(best ? 1 : 0)
-      .filter(({ score }) => score >= OFFERED_FROM)
+      .filter(({ score }) => score >= offeredFrom)
       .slice(0, MOST_ALTERNATIVES)
       .map(({ value }) => value),
     origin: best?.origin ?? null,

@@ -3,7 +3,7 @@ import { daysBetween } from "../words/resolve-date";
 import { cuedVenues } from "../words/venue-names";
 import { chosen, shifted } from "./choices";
 import type { Context } from "./context";
-import { type Draft, draftFrom, FIELDS, filledFrom } from "./drafts";
+import { type Draft, draftFrom, filledFrom } from "./drafts";
 import { hasName, type Passage } from "./passages";
 import { sectionsOf } from "./sections";
 
@@ -14,6 +14,8 @@ const ROW_TITLE_FROM = -1;
 const ONE_OF_A_COLUMN = 2;
 /** The name over a list of events is likelier its venue than a name over one event is. */
 const HEADS_A_LIST = 2.5;
+/** A venue that only one row names was likely meant for all of them. */
+const NAMED_BY_ONE_ROW = -1.5;
 const NAMED_FROM = 1;
 
 const venueAfterName = ({ phrases }: Passage) =>
@@ -71,6 +73,34 @@ function contextOfRows(rows: Passage[][], context: Context): Context {
     : context;
 }
 
+/** What is printed once for all the rows. */
+function commonTo(rows: Draft[], shared: Draft): Draft {
+  const placed = rows.filter(({ venue_name }) => chosen(venue_name, NAMED_FROM));
+  const lone = placed.length === 1 ? shifted(placed[0]?.venue_name ?? [], NAMED_BY_ONE_ROW) : [];
+  return {
+    ...shared,
+    venue_name: [...shifted(shared.venue_name, shared.isTyped ? HEADS_A_LIST : 0), ...lone],
+  };
+}
+
+/** One act in several places: the rows name towns and venues, and the heading names the act. */
+function isTour(rows: Draft[], shared: Draft): boolean {
+  const towns = new Set(rows.map(({ address }) => chosen(address)?.value));
+  const isUntitled = rows.every(
+    ({ title, venue_name }) => !chosen(title, ROW_TITLE_FROM) && chosen(venue_name),
+  );
+  const hasOnlyPlaces =
+    !towns.has(undefined) &&
+    towns.size > 1 &&
+    rows.every(
+      ({ title, venue_name }) =>
+        !chosen(venue_name) ||
+        !chosen(title, NAMED_FROM) ||
+        chosen(venue_name)?.value === chosen(title)?.value,
+    );
+  return !!chosen(shared.title, 0) && (isUntitled || hasOnlyPlaces);
+}
+
 /** One draft for each event that the passages describe. */
 export function draftsFrom(passages: Passage[], context: Context): Draft[] {
   const sections = sectionsOf(passages);
@@ -79,21 +109,18 @@ export function draftsFrom(passages: Passage[], context: Context): Draft[] {
   const rows = sections.rows
     .flatMap((row) => eventsOfDay(row, rowContext, true))
     .map((row) => ({ ...row, date: shifted(row.date, ONE_OF_A_COLUMN) }));
+  const shared = draftFrom(sections.shared, context);
+  if (isTour(rows, shared)) {
+    return rows.map((row) => ({
+      ...filledFrom(row, shared, ["start", "ticket_url"]),
+      title: shared.title,
+      venue_name: chosen(row.venue_name) ? row.venue_name : row.title,
+    }));
+  }
   const titled = rows.filter(({ title }) => chosen(title, ROW_TITLE_FROM));
-  const isTour = rows.every(({ venue_name, address }) => chosen(venue_name) ?? chosen(address));
-  if (titled.length < 2 && !isTour) return [draftFrom(passages, context)];
-  const placed = rows.filter(({ venue_name }) => chosen(venue_name, NAMED_FROM));
-  // A venue that only one row names was meant for all of them, though less surely.
-  const lone = placed.length === 1 ? shifted(placed[0]?.venue_name ?? [], -1.5) : [];
-  const common = draftFrom(sections.shared, context);
-  const shared = {
-    ...common,
-    venue_name: [...shifted(common.venue_name, common.isTyped ? HEADS_A_LIST : 0), ...lone],
-  };
-  const inherited = FIELDS.filter(
-    (field) => field !== "date" && (field !== "title" || titled.length < 2),
-  );
-  return (titled.length < 2 ? rows : rows.filter(({ title }) => chosen(title))).map((row) =>
-    filledFrom(row, shared, inherited),
+  if (titled.length < 2) return [draftFrom(passages, context)];
+  const common = commonTo(titled, shared);
+  return titled.map((row) =>
+    filledFrom(row, common, ["start", "venue_name", "address", "price_text", "ticket_url"]),
   );
 }

@@ -1,6 +1,7 @@
 import { bottomOf, leftOf, likeness, placeOf, rightOf, topOf } from "../boxes";
 import type { DateMention } from "../words/dates";
 import { isPartOfName } from "../words/phrases";
+import { monthHeading } from "./context";
 import { hasName, type Passage } from "./passages";
 import { hasDay } from "./when";
 
@@ -156,7 +157,12 @@ function columnFor({ box }: Passage, columns: Passage[][], layout: Layout): Pass
 export function sectionsOf(passages: Passage[]): Sections | null {
   const anchors = anchorsIn(passages).sort((a, b) => a.box.y - b.box.y);
   if (anchors.length < 2) return null;
-  const others = passages.filter((passage) => !anchors.includes(passage));
+  // Type far larger than any row's is a heading, wherever it stands.
+  const isHeading = (passage: Passage) =>
+    passage.placed &&
+    passage.box.y < (anchors[0]?.box.y ?? 0) &&
+    (!!monthHeading(passage) || sizeOf(passage) > 2.5 * median(passages.map(sizeOf)));
+  const others = passages.filter((passage) => !anchors.includes(passage) && !isHeading(passage));
   const columns = columnsOf(anchors);
   const layout = layoutOf(anchors, others.filter(hasName));
   const order = (passage: Passage | undefined) => (passage ? passages.indexOf(passage) : 0);

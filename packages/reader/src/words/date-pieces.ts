@@ -2,7 +2,7 @@ import { MONTH, WEEKDAY } from "./calendar-words";
 import { scan } from "./scan";
 import { matchesOf, pattern, plain } from "./spans";
 
-const WHEN_WORD = String.raw`(?:${MONTH}|${WEEKDAY}s?|\d{1,4}|st|nd|rd|th|[ap]\.?m|hr?s|de|of|the|to|till?|late|at|every|this|todos los|doors?|open|show)(?![a-z])`;
+const WHEN_WORD = String.raw`(?:\d{1,4}(?!\d)|(?:${MONTH}|${WEEKDAY}s?|st|nd|rd|th|[ap]\.?m|hr?s|de|of|the|to|till?|late|at|every|this|todos los|doors?|open|show)(?![a-z]))`;
 const ONLY_WHEN = pattern`^(?:[ .,:@|·/-]{0,3}${WHEN_WORD}){1,10}[ .,:@|·/-]{0,3}$`;
 const A_WEEKDAY = pattern`\b${WEEKDAY}s?\b[.,]?`;
 const A_MONTH = pattern`(?<![a-z])${MONTH}(?![a-z])`;

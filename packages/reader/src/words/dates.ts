@@ -57,9 +57,11 @@ const ORDINAL = String.raw`(?: ?(?:st|nd|rd|th)\b|ro\b|o\b|["'°*])`;
 const DAY = String.raw`(?:3[01]|[12]\d|0?[1-9])`;
 const NOT_A_CLOCK = String.raw`(?!\d|[:.][0-5]\d(?![\d:])(?! ?[ap]m? ?-)|:\d| ?(?:[ap]\.?m\b|hr?s?\b|[+%]|de la |anos|years)|[ap]\b)`;
 const NOT_A_TIME_RANGE = String.raw`(?! ?(?:-|to|a|till?) ?(?:\d\d?(?::\d\d| ?[ap]\.?m\b)|late))`;
+/** "7.30 - 9pm" is a time, and "4.23 - 9pm" a date. */
+const NOT_MINUTES = String.raw`(?:(?<!15|30)|${NOT_A_TIME_RANGE})`;
 const YEAR = String.raw`(?:[ ,./|-]{0,3}(?:del? )?(?<year>(?:20[0-4]|199)\d(?!\d| ?hr?s\b)|'\d\d\b))?`;
 const JOIN = String.raw`(?:,? ?(?:${THROUGH}|&|\+|and|y|/) ?|, ?)`;
-const MORE_DAYS = String.raw`(?:${JOIN}(?<last>${DAY})${NOT_A_CLOCK}${ORDINAL}?(?!/\d|\.? ?${MONTH}\b)(?:(?<![,] ?\d\d?)|${NOT_A_TIME_RANGE})){0,6}`;
+const MORE_DAYS = String.raw`(?:${JOIN}(?<last>${DAY})${NOT_A_CLOCK}${ORDINAL}?(?!/\d|\.? ?${MONTH}\b)(?:(?<![,] ?\d\d?)|(?! ?(?:-|to|a|till?) ?[\dl]))){0,6}`;
 const DAYS_FIRST = String.raw`(?<![\d$#]|\d[:./])(?<day>${DAY})${ORDINAL}?(?:(?:${JOIN}|(?<=[a-z]) )(?<last>${DAY})${ORDINAL}?){0,6}`;
 const THEN_MONTH = String.raw`[ ./|-]{0,3}(?:of |de )?(?<month>${MONTH})(?![a-z])\.?${YEAR}`;
 const NUMBER_START = String.raw`(?<![\d$#]|\d[:./-])`;
@@ -105,12 +107,12 @@ const RULES: Rule[] = [
   },
   {
     form: "numeric",
-    expression: pattern`${AFTER_WEEKDAY}(?<first>${DAY})(?:[.|•·]|-(?=1[3-9]|[23]\d|0))(?<second>${DAY})${NUMBER_END}${NOT_A_TIME_RANGE}`,
+    expression: pattern`${AFTER_WEEKDAY}(?<first>${DAY})(?:[.|•·]|-(?=1[3-9]|[23]\d|0))(?<second>${DAY})${NUMBER_END}${NOT_MINUTES}`,
     parts: numeric,
   },
   {
     form: "dotted",
-    expression: pattern`${NUMBER_START}(?<!(?:\bat|@|las|doors?|show|from|vol\.?|\bv|open|starts?):? ?)(?<first>${DAY})[.•·](?<second>${DAY})${NUMBER_END}${NOT_A_TIME_RANGE}`,
+    expression: pattern`${NUMBER_START}(?<!(?:\bat|@|las|doors?|show|from|vol\.?|\bv|open|starts?):? ?)(?<first>${DAY})[.•·](?<second>${DAY})${NUMBER_END}${NOT_MINUTES}`,
     parts: numeric,
   },
   {

@@ -46,11 +46,12 @@ export function isPartOfName(date: DateMention, { text, times }: Scan): boolean 
     return date.weekOfMonth !== undefined && /^\w+ \w+$/.test(own) && isCapitalized(own);
   if (date.day) return true;
   const before = /(?:[\p{L}'&]+ )+$/u.exec(textBefore(text, date))?.[0] ?? "";
-  const next = /^ (\p{L}+)/u.exec(textAfter(text, date))?.[1] ?? "";
+  const next = /^(?: y)? (\p{L}+)/u.exec(textAfter(text, date))?.[1] ?? "";
   const continues =
     /\p{Lu}/u.test(next) && !/^(?:at|en|from|doors|only|we|i|is|a|night)$/i.test(next);
   if (!isCapitalized(own)) return /^tacos? $/i.test(before);
-  if (continues || date.form === "relative") return continues && date.form === "bare";
+  if (continues || date.form === "relative")
+    return continues && (date.form === "bare" || /\b(?:at|en) $/.test(before));
   const last = wordsOf(before).at(-1);
   if (/s$/i.test(own) && /\d $/.test(textBefore(text, date))) return true;
   if (!last || !isCapitalized(last)) return false;

@@ -32,7 +32,9 @@ function shown(words: string): string {
     .replace(/^(\d+)(?:\$| ?(?:usd|dollars|bucks|dolares))/, "$$$1");
   const isSimplyFree = /^(?:free|no cover|sin cover|gratis|gratuit|entrada|acceso)/.test(label);
   const condition = pattern`${CONDITION}$`.exec(label)?.[0] ?? "";
-  return (isSimplyFree ? `Free${condition}` : label)
+  return (
+    isSimplyFree ? (/antes|hasta|con /.test(condition) ? "Gratis" : "Free") + condition : label
+  )
     .replace(/\b(?:vip|ga|rsvp|pwyc|dos)\b/g, (word) => word.toUpperCase())
     .replace(/^./, (letter) => letter.toUpperCase());
 }

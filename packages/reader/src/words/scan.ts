@@ -24,6 +24,9 @@ const CONTACT =
 const AGE =
   /(?<![\d$/.])(?:ages? )?(?:1[68]|2[15]) ?(?:\+|(?:and|&) ?(?:up|over|older)\b)(?: only| event| (?:with|w\/) ?(?:valid )?id)?|(?<!\d ?)\+(?:18|21)\b|\ball ages\b|\bages? \d\d? ?(?:-|to) ?\d\d?|\bmayores de \d\d(?: anos)?/;
 
+/** "Live at Five" */
+const HOUR_IN_NAME = /^(?!Noon|Mid|Medi)[A-Z][a-z]+$/;
+
 /** Each finder sees only what the finders before it left, so a street number is never a day. */
 export function scan(text: string): Scan {
   const lower = plain(text);
@@ -37,6 +40,8 @@ export function scan(text: string): Scan {
   const prices = take(findPriceMentions(rest));
   const addresses = take(findAddressMentions(rest));
   const dates = take(findDateMentions(rest));
-  const times = findTimeMentions(rest);
+  const times = findTimeMentions(rest).filter(
+    ({ from, to }) => !HOUR_IN_NAME.test(text.slice(from, to)),
+  );
   return { text, lower, links, decoys, prices, addresses, dates, times };
 }

@@ -52,6 +52,7 @@ const NAMED_AFTER =
   /^ ?(?!at |en |on |in |with |con |this |sharp|and |y |tonight|tomorrow|if |for |\w+day\b|el |este )[a-z]/;
 /** "10 PM - Sat, Mar 13, 3 AM" */
 const ENDS_ON_DATE = /¦ ?(?:-|to) ?¦+[ ,]{0,2}(?:at |@ )?$/;
+const STANDS_ALONE = /(?:^|[|•·] ?)_(?:$| ?[|•·])/;
 const DATE_BEFORE = /¦[ ,|•·]{0,3}$/;
 
 function parseClock(text: string): Clock {
@@ -91,7 +92,13 @@ function isTime(match: RegExpExecArray, before: string, after: string): boolean 
   )
     return false;
   if (open || ASIDE_BEFORE.test(before) || ROLE_AFTER.test(after)) return true;
-  if (end) return cued || DATE_BEFORE.test(before) || /\bde $/.test(before);
+  if (end)
+    return (
+      cued ||
+      DATE_BEFORE.test(before) ||
+      /\bde $/.test(before) ||
+      (STANDS_ALONE.test(`${before}_${after}`) && parseClock(end).hour <= 12)
+    );
   const besideDate = DATE_BEFORE.test(before) && /\.|h/.test(start);
   return (cued && (!NAMED_AFTER.test(after) || /las? $/.test(before))) || besideDate;
 }

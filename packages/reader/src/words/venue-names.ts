@@ -63,7 +63,7 @@ function afterCues(phrase: string): CuedVenue[] {
       {
         from: match.index,
         to: start + written.length,
-        name: name.replace(/^the (?=\p{Lu})/u, "The "),
+        name: name.replace(/^(?:the|el|la) (?=\p{Lu})/u, ""),
         cue,
       },
     ];

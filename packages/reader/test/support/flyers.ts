@@ -79,7 +79,7 @@ export const FLYERS = {
       { text: "live at the", y: 830, size: 40, face: "sans" },
       { text: "Marea Social Hall", y: 885, size: 44, face: "sans" },
     ],
-    events: [event("Domino Night", "03-02", "19:00", "The Marea Social Hall", { end: "22:00" })],
+    events: [event("Domino Night", "03-02", "19:00", "Marea Social Hall", { end: "22:00" })],
   },
   noTime: {
     ground: "#b3202c",
