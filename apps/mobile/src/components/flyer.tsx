@@ -21,7 +21,7 @@ function FullSize({ url, onClose }: { url: string; onClose: () => void }) {
         >
           <Image
             source={imageSource(url, { isPrivate: true })}
-            alt="The poster at full size"
+            accessibilityLabel="The poster at full size"
             contentFit="contain"
             onLoad={({ source }) => setAspectRatio(source.width / source.height)}
             style={{ width, aspectRatio }}
@@ -45,13 +45,15 @@ interface FlyerProps {
   seed: string;
   /** Its size and corners. */
   className: string;
+  /** Fills its box, where all of it would be too small to read. */
+  cropped?: boolean;
   children?: ReactNode;
 }
 
 /** All of a shared poster, to check details against. A tap opens it at full size. */
-export function Flyer({ url, seed, className, children }: FlyerProps) {
+export function Flyer({ url, seed, className, cropped, children }: FlyerProps) {
   const [open, setOpen] = useState(false);
-  const poster = <Poster whole isPrivate {...{ url, seed, className }} />;
+  const poster = <Poster whole={!cropped} isPrivate {...{ url, seed, className }} />;
   if (!url) return poster;
   return (
     <View>

@@ -29,7 +29,8 @@ export interface Setback {
 class UnopenedImage extends Error {}
 
 const isFinal = (share: Share | null) => share?.status === "ready" || share?.status === "failed";
-const isBeingChecked = (draft: Draft) => !!draft.ticket_url && draft.ticket_link_status === "none";
+const isBeingChecked = ({ title, date, ticket_url, ticket_link_status }: Draft) =>
+  !!(title && date && ticket_url) && ticket_link_status === "none";
 const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 
 function setbackOf(error: unknown): Setback {

@@ -33,7 +33,8 @@ function invalidEdit(edits: Edits = {}): Obstacle | null {
 }
 
 /** The draft as it will be once the server has the edits. */
-function withEdits(draft: Draft, edits: Edits = {}): Draft {
+function withEdits(draft: Draft, edits?: Edits): Draft {
+  if (!edits) return draft;
   const hasNewLink = "ticket_url" in edits;
   return {
     ...draft,
@@ -114,6 +115,17 @@ export class ShareReview {
     this.refusals = { ...this.refusals, [id]: undefined };
     this.sendSoon();
     if (!typing) void this.sendSoon.flush();
+  }
+
+  /** The other drafts that could take this one's venue or time, as in a line-up that has none. */
+  lacking(field: "venue_name" | "start", draft: Draft): Draft[] {
+    return draft[field] ? this.ticked.filter((other) => !other[field]) : [];
+  }
+
+  fillGaps(field: "venue_name" | "start", draft: Draft) {
+    const { start, venue_id, venue_name, address } = draft;
+    const edits = field === "start" ? { start } : { venue_id, venue_name, address };
+    for (const { id } of this.lacking(field, draft)) this.edit(id, edits, { typing: true });
   }
 
   /** Saves the ticked drafts that can be saved. Each of the rest gets an obstacle. */

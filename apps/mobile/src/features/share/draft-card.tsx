@@ -7,11 +7,13 @@ import { Banner } from "@/components/banner";
 import { Flyer } from "@/components/flyer";
 import { Icon } from "@/components/icon";
 import { Pill } from "@/components/pill";
+import { Poster } from "@/components/poster";
 import { CheckMark } from "@/components/rows";
 import { Text } from "@/components/text";
 import { Touch } from "@/components/touch";
 import { now } from "@/lib/clock";
-import type { Edits, ShareReview } from "@/store/share-review";
+import { plural } from "@/lib/plural";
+import type { Edits, Obstacle, ShareReview } from "@/store/share-review";
 import { CornerButton } from "./corner-button";
 import { DraftFields, fieldOf } from "./draft-fields";
 import { LinkNotice, MatchNotice, savesExisting } from "./draft-notices";
@@ -20,6 +22,12 @@ import { todoInWords, whenInWords } from "./draft-words";
 interface DraftProps {
   review: ShareReview;
   draft: Draft;
+}
+
+/** Given as props, so that typing in one card does not redraw fifty. */
+interface CardProps extends DraftProps {
+  obstacle: Obstacle | null;
+  isTicked: boolean;
 }
 
 const posterOf = (draft: Draft) => (draft.keep_poster ? draft.poster_url : null);
@@ -38,9 +46,10 @@ function PosterSwitch({ review, draft }: DraftProps) {
   );
 }
 
-const DraftBody = observer(function DraftBody(props: DraftProps & { showsFields: boolean }) {
-  const { review, draft, showsFields } = props;
-  const obstacle = review.obstacleOf(draft);
+const DraftBody = observer(function DraftBody(
+  props: Omit<CardProps, "isTicked"> & { showsFields: boolean },
+) {
+  const { review, draft, obstacle, showsFields } = props;
   const onEdit = (edits: Edits, options?: { typing: boolean }) =>
     review.edit(draft.id, edits, options);
   return (
@@ -58,10 +67,14 @@ const DraftBody = observer(function DraftBody(props: DraftProps & { showsFields:
 });
 
 /** A share's only draft: its poster, with every field under it. */
-export function SoleDraft({ review, draft }: DraftProps) {
+export const SoleDraft = observer(function SoleDraft({ review, draft }: DraftProps) {
   const poster = posterOf(draft);
+  // The poster is cut out just after the reading. Until then the shared image holds its place.
+  const [standIn] =
+    review.reading.isDone || draft.poster_url ? [] : review.reading.kept.content.images;
   return (
     <View testID="draft" className="gap-4">
+      {!!standIn && <Poster whole url={standIn} seed={draft.id} className="h-60 rounded-3xl" />}
       {poster ? (
         <Flyer url={poster} seed={draft.id} className="h-60 rounded-3xl">
           <CornerButton
@@ -73,10 +86,19 @@ export function SoleDraft({ review, draft }: DraftProps) {
       ) : (
         <PosterSwitch {...{ review, draft }} />
       )}
-      <DraftBody {...{ review, draft }} showsFields />
+      <DraftBody {...{ review, draft }} obstacle={review.obstacleOf(draft)} showsFields />
     </View>
   );
-}
+});
+
+const GapFillers = observer(function GapFillers({ review, draft }: DraftProps) {
+  return (["start", "venue_name"] as const).map((field) => {
+    const count = review.lacking(field, draft).length;
+    const label = `Use this ${field === "start" ? "time" : "venue"} for ${plural(count, "other")}`;
+    const fill = () => review.fillGaps(field, draft);
+    return count > 0 && <Pill key={field} icon="copy-outline" label={label} onPress={fill} />;
+  });
+});
 
 function Summary({ draft }: { draft: Draft }) {
   const todo = savesExisting(draft) ? null : todoInWords(draft);
@@ -106,18 +128,23 @@ function Summary({ draft }: { draft: Draft }) {
 }
 
 /** One of several drafts: a summary to tick, which opens into its fields. */
-export const DraftCard = observer(function DraftCard({ review, draft }: DraftProps) {
+export const DraftCard = observer(function DraftCard(props: CardProps) {
+  const { review, draft, obstacle, isTicked } = props;
   const [isOpen, setOpen] = useState(false);
-  const isTicked = review.ticked.some(({ id }) => id === draft.id);
+  const [refusal, setRefusal] = useState<string>();
   const isSaved = !!draft.saved_event_id;
   const name = draft.title || "Untitled event";
-  if (!isOpen && fieldOf(review.obstacleOf(draft))) setOpen(true);
+  // A refusal opens the card at the field that it names.
+  if (refusal !== fieldOf(obstacle)) {
+    setRefusal(fieldOf(obstacle));
+    if (fieldOf(obstacle)) setOpen(true);
+  }
 
   return (
     <View testID="draft" className="rounded-3xl bg-surface">
       <View className="gap-3 p-3">
         <View className="flex-row items-center gap-3">
-          <Flyer url={posterOf(draft)} seed={draft.id} className="h-25 w-20" />
+          <Flyer cropped url={posterOf(draft)} seed={draft.id} className="h-25 w-20" />
           {isSaved ? (
             <Summary draft={draft} />
           ) : (
@@ -133,8 +160,13 @@ export const DraftCard = observer(function DraftCard({ review, draft }: DraftPro
             </Touch>
           )}
         </View>
-        {!isSaved && <DraftBody {...{ review, draft }} showsFields={isOpen} />}
-        {!isSaved && isOpen && <PosterSwitch {...{ review, draft }} />}
+        {!isSaved && <DraftBody {...{ review, draft, obstacle }} showsFields={isOpen} />}
+        {!isSaved && isOpen && (
+          <View className="items-start">
+            <GapFillers {...{ review, draft }} />
+            <PosterSwitch {...{ review, draft }} />
+          </View>
+        )}
       </View>
       {!isSaved && (
         <Touch

@@ -1,6 +1,6 @@
 import type { Draft, ReadField } from "@city-events/core";
 import { useState } from "react";
-import { View, type TextInputProps } from "react-native";
+import { ScrollView, View, type TextInputProps } from "react-native";
 import { DateField, TimeField } from "@/components/date-time-fields";
 import { Field, type FieldLabels } from "@/components/field";
 import { Pill } from "@/components/pill";
@@ -16,6 +16,8 @@ interface DraftFieldsProps {
   marksGaps: boolean;
   onEdit: (edits: Edits, options?: { typing: boolean }) => void;
 }
+
+const NO_VENUE = { venue_id: null };
 
 const SHOWN_ON: Record<string, ReadField | undefined> = {
   starts_at: "start",
@@ -55,7 +57,13 @@ function Alternatives(props: Pick<DraftFieldsProps, "draft" | "onEdit"> & { of: 
     .filter(({ field, value }) => value !== draft[field]);
   if (offers.length === 0) return null;
   return (
-    <View className="-mb-1 -mt-3 flex-row flex-wrap gap-x-2">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-3 -mb-1 -mt-3 grow-0"
+      contentContainerClassName="gap-2 px-3"
+    >
       {offers.map(({ field, value }) => {
         const words = valueInWords(field, value, now());
         return (
@@ -68,11 +76,9 @@ function Alternatives(props: Pick<DraftFieldsProps, "draft" | "onEdit"> & { of: 
           />
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
-
-const NO_VENUE = { venue_id: null };
 
 export function DraftFields({ draft, obstacle, marksGaps, onEdit }: DraftFieldsProps) {
   // The address stays while it is typed, even once it names a known venue.
@@ -84,9 +90,7 @@ export function DraftFields({ draft, obstacle, marksGaps, onEdit }: DraftFieldsP
     const isPast = field === "date" && draft.is_past;
     const isUnsure = draft.unsure.includes(field) && !!draft[field];
     const warning =
-      (isGap && "Not found. Add it.") ||
-      (isPast && "This date has passed.") ||
-      (isUnsure && "Check this.");
+      (isGap && "Not found") || (isPast && "This date has passed") || (isUnsure && "Check this");
     return {
       label: FIELD_LABELS[field],
       error: fieldOf(obstacle) === field ? obstacle?.message : null,

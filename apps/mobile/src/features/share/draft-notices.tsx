@@ -7,7 +7,7 @@ import { dotted } from "@/lib/card-facts";
 import { now } from "@/lib/clock";
 import { connection } from "@/store/connection";
 import { openCard } from "@/store/opened-card";
-import type { Edits } from "@/store/share-review";
+import { isOutsideCity, type Edits } from "@/store/share-review";
 import { LINK_STATUSES } from "./draft-words";
 
 /** Whether saving it favorites an event that the city already has. */
@@ -48,7 +48,10 @@ export function MatchNotice({ draft, onEdit }: { draft: Draft; onEdit: (edits: E
 }
 
 export const LinkNotice = observer(function LinkNotice({ draft }: { draft: Draft }) {
-  if (!draft.ticket_url || savesExisting(draft)) return null;
+  if (!draft.ticket_url || savesExisting(draft) || isOutsideCity(draft)) return null;
+  if (!draft.title || !draft.date) {
+    return <Banner icon="ticket-outline" title="Add a title and a date to check the link" />;
+  }
   if (draft.ticket_link_status === "none" && !connection.online) {
     return <Banner icon="cloud-offline-outline" title="Checking the link needs a connection" />;
   }

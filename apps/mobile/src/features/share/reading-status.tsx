@@ -118,11 +118,11 @@ export const ReadingProblems = observer(function ReadingProblems(props: { review
           note={others}
         />
       )}
-      {wall && content.images.length === 0 && (
+      {(wall || hasFailed) && content.images.length === 0 && (
         <Banner
           icon="phone-portrait-outline"
           title="Add a screenshot"
-          note={wall.message}
+          note={wall?.message ?? "A picture of the post or its flyer often works."}
           onPress={readScreenshot}
         />
       )}

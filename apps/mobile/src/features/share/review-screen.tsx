@@ -11,15 +11,15 @@ import { Touch } from "@/components/touch";
 import { goBack } from "@/lib/go-back";
 import { openShares } from "@/store/open-shares";
 import { confirm } from "@/store/overlays";
-import type { ShareReview } from "@/store/share-review";
+import { isOutsideCity, type ShareReview } from "@/store/share-review";
 import { useFreshening } from "@/store/use-resource";
 import { DraftCard, SoleDraft } from "./draft-card";
 import { DraftSkeleton, ReadingProblems, ReadingProgress, SetbackState } from "./reading-status";
 import { SaveBar } from "./save-bar";
 
 const DraftCount = observer(function DraftCount({ review }: { review: ShareReview }) {
-  const open = review.drafts.filter((draft) => !draft.saved_event_id);
-  const hasAll = review.ticked.length === open.length;
+  const open = review.drafts.filter((draft) => !draft.saved_event_id && !isOutsideCity(draft));
+  const hasAll = open.every((draft) => review.ticked.includes(draft));
   return (
     <View className="-my-2 flex-row items-center">
       <Text role="heading" kind="heading" className="flex-1">
@@ -55,7 +55,14 @@ const Drafts = observer(function Drafts({ review }: { review: ShareReview }) {
       {isSole ? (
         <SoleDraft review={review} draft={first} />
       ) : (
-        drafts.map((draft) => <DraftCard key={draft.id} review={review} draft={draft} />)
+        drafts.map((draft) => (
+          <DraftCard
+            key={draft.id}
+            {...{ review, draft }}
+            obstacle={review.obstacleOf(draft)}
+            isTicked={review.ticked.includes(draft)}
+          />
+        ))
       )}
     </>
   );

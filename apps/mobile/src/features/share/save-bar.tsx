@@ -36,6 +36,10 @@ export const SaveBar = observer(function SaveBar({ review }: { review: ShareRevi
     const outcome = await review.save(collection?.id ?? null);
     if (outcome.saved > 0) void sync.refresh();
     if (outcome.refused > 0) {
+      // The field that it is about may be out of sight.
+      const [only] = review.drafts.length === 1 ? review.drafts : [];
+      const obstacle = only && review.obstacleOf(only);
+      if (obstacle) return toasts.fail(obstacle.message);
       const done = outcome.saved > 0 ? `Saved ${outcome.saved}. ` : "";
       return toasts.fail(`${done}${plural(outcome.refused, "event needs", "events need")} a fix.`);
     }

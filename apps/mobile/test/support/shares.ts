@@ -1,0 +1,41 @@
+import type { Draft, Share } from "@city-events/core";
+
+export const CUMBIA: Draft = {
+  id: "a",
+  title: "Cumbia Club",
+  date: "2027-03-05",
+  start: "22:00",
+  end: null,
+  end_date: null,
+  starts_at: "2027-03-06T03:00:00.000Z",
+  ends_at: null,
+  venue_name: "Salt Cellar",
+  address: null,
+  venue_id: "00000000-0000-4000-8000-0000000000f1",
+  price_text: null,
+  category: "music",
+  ticket_url: null,
+  ticket_link_status: "none",
+  poster_url: null,
+  keep_poster: true,
+  unsure: [],
+  alternatives: {},
+  is_past: false,
+  matches_event_id: null,
+  match: null,
+  same_as: null,
+  obstacle: null,
+  saved_event_id: null,
+};
+
+export const shareWith = (fields: Partial<Share> = {}): Share => ({
+  id: "00000000-0000-4000-8000-0000000000c1",
+  status: "ready",
+  error: null,
+  version: 1,
+  slides: 1,
+  slides_read: 1,
+  problems: [],
+  drafts: [CUMBIA],
+  ...fields,
+});
