@@ -9,6 +9,7 @@ const html = (title: string, when: string) =>
 
 const test = base.extend<object, { site: Awaited<ReturnType<typeof startSite>>; cellar: any }>({
   site: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
     async ({}, provide) => {
       const site = await startSite({
         "/vinyl": html("Vinyl Sundays", "Sunday, March 14, 2027 at 8:00 PM"),

@@ -67,13 +67,14 @@ function Alternatives(props: Pick<DraftFieldsProps, "draft" | "onEdit"> & { of: 
       {offers.map(({ field, value }) => {
         const words = valueInWords(field, value, now());
         return (
-          <Pill
-            key={field + value}
-            icon="swap-horizontal"
-            label={words}
-            accessibilityLabel={`${FIELD_LABELS[field]}: use ${words}`}
-            onPress={() => onEdit({ [field]: value, ...(field === "venue_name" && NO_VENUE) })}
-          />
+          <View key={field + value} className="max-w-64">
+            <Pill
+              icon="swap-horizontal"
+              label={words}
+              accessibilityLabel={`${FIELD_LABELS[field]}: use ${words}`}
+              onPress={() => onEdit({ [field]: value, ...(field === "venue_name" && NO_VENUE) })}
+            />
+          </View>
         );
       })}
     </ScrollView>

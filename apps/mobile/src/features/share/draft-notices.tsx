@@ -24,7 +24,7 @@ export function MatchNotice({ draft, onEdit }: { draft: Draft; onEdit: (edits: E
         icon={kind === "same" ? "checkmark-done-outline" : "help-circle-outline"}
         tone={kind === "same" ? "success" : "warning"}
         title={kind === "same" ? "Matches existing" : "Possibly the same"}
-        note={dotted(event.title, formatStart(event.starts_at, now()), event.venue.name)}
+        note={dotted(event.title, formatStart(event.starts_at, now()))}
         onPress={() => openCard(event)}
       />
       {kind === "possible" && (

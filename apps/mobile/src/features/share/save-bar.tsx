@@ -40,8 +40,8 @@ export const SaveBar = observer(function SaveBar({ review }: { review: ShareRevi
       const [only] = review.drafts.length === 1 ? review.drafts : [];
       const obstacle = only && review.obstacleOf(only);
       if (obstacle) return toasts.fail(obstacle.message);
-      const done = outcome.saved > 0 ? `Saved ${outcome.saved}. ` : "";
-      return toasts.fail(`${done}${plural(outcome.refused, "event needs", "events need")} a fix.`);
+      const done = outcome.saved > 0 ? `Saved ${plural(outcome.saved, "event")}. ` : "";
+      return toasts.fail(`${done}${plural(outcome.refused, "still needs", "still need")} a fix.`);
     }
     toasts.show(outcomeInWords(outcome));
     router.dismissTo("/saved");

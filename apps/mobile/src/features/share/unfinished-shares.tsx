@@ -7,7 +7,8 @@ import { openShares } from "@/store/open-shares";
 import type { ShareReview } from "@/store/share-review";
 import { reviewHref } from "./open-review";
 
-function rowOf({ drafts, reading }: ShareReview) {
+function rowOf({ drafts: all, reading }: ShareReview) {
+  const drafts = all.filter((draft) => !draft.saved_event_id);
   const { images, text } = reading.kept.content;
   const source = images.length ? plural(images.length, "image") : text.slice(0, 60);
   return {
