@@ -207,3 +207,39 @@ test("a catalog file gets a dry run with its problem rows, then loads and is und
   await expect(page.getByText("Undone")).toBeVisible();
   expect(await isListed()).toBe(false);
 });
+
+test("a venue and a category are corrected from their pickers", async ({
+  page,
+  signIn,
+  seed,
+  editor,
+}) => {
+  const [event] = [await seed.event(), await seed.venue({ name: "Quartz Hall" })];
+  await signIn(page);
+  await page.goto(`/event/${event.id}`);
+  for (const [what, choice] of [
+    ["Venue", "Quartz Hall"],
+    ["Category", "Comedy"],
+  ]) {
+    await button(page, /^Suggest correction/).click();
+    await page.getByRole("radio", { name: what }).click();
+    await button(page, /^Correct /).click();
+    if (what === "Venue") await field(page, "Name or address").fill("quartz");
+    await page.getByRole("radio", { name: choice }).click();
+    await expect(page.getByRole("dialog")).toHaveCount(1);
+    await page.getByText("Send", { exact: true }).last().click();
+    await expect(page.getByRole("dialog")).toBeHidden();
+  }
+  const { items } = await editor.call("GET", "/editor/corrections");
+  expect(items.map(({ proposed }) => proposed)).toEqual(["Quartz Hall", "comedy"]);
+});
+
+test("a long list shows more when asked", async ({ page, signIn, seed, editor }) => {
+  for (let number = 100; number <= 150; number++)
+    await seed.venue({ name: `Unplaced ${number}`, lat: null, lng: null });
+  await signIn(page, editor);
+  await openTool(page, "Venues to place");
+  await button(page, "Show more").click();
+  await expect(button(page, "Show more")).toBeHidden();
+  await expect(button(page, /^Unplaced 150/)).toBeVisible();
+});

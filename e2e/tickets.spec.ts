@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { readBarcodes } from "zxing-wasm/reader";
 import { loadQrReader } from "../packages/reader/src/image/qr";
-import { button, cards, cutOff, expect, openTab, test } from "./support/test";
+import { button, cards, cutOff, expect, test } from "./support/test";
 
 const TEST_CARDS = { pays: "4242424242424242", declines: "4000000000000002" };
 const HOSTED = { title: "Trivia Night", is_hosted: true, ticket_price_cents: 1250, capacity: 40 };
@@ -73,7 +73,7 @@ test("check 12: offline, Saved shows its items and Get Tickets needs a connectio
   const [event, fan] = [await seed.event(HOSTED), await newAccount()];
   await fan.call("POST", "/favorites", { target_type: "event", target_id: event.id });
   await signIn(page, fan);
-  await openTab(page, "Saved");
+  await page.goto("/saved");
   await expect(cards(page)).toHaveText([/Trivia Night/]);
 
   await cutOff(page);

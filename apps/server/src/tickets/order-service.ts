@@ -15,7 +15,7 @@ import { requireEvent } from "../catalog/read-service";
 import type { Context } from "../context";
 import type { Db } from "../platform/database/db";
 import type { EventRow } from "../platform/database/schema/catalog";
-import { againstRule, idTaken, malformed, notFound } from "../platform/errors";
+import { againstRule, idTaken, malformed, notFound, Refusal } from "../platform/errors";
 import { chargeOrder } from "./payment-service";
 import { findOrder, findOwnOrder, insertOrder, listOrders, type OrderWithEvent } from "./queries";
 import { issueTicket, seatsLeft } from "./seats-service";
@@ -65,18 +65,11 @@ export async function offerFor(ctx: Context, viewer: Viewer, id: string): Promis
   };
 }
 
-/** Gives the new order, or nothing when its id has been sent before. */
 async function holdSeats(tx: Db, ctx: Context, user_id: string, id: string, request: NewOrder) {
   const { event_id, qty, card, shown_cents } = request;
   // Buyers of one event take turns from here, so no two count the same seat as free.
   const event = await lockEvent(tx, event_id);
   if (!event) throw notFound("event");
-  const earlier = await findOrder(tx, id);
-  if (earlier) {
-    if (earlier.user_id === user_id && earlier.event_id === event_id && earlier.qty === qty) return;
-    throw idTaken();
-  }
-
   const now = ctx.now();
   const refusal = whyClosed(ctx, event, now) ?? whyTooMany(qty, await seatsLeft(tx, event, now));
   if (refusal) throw againstRule(refusal.code, refusal.message);
@@ -98,12 +91,26 @@ async function holdSeats(tx: Db, ctx: Context, user_id: string, id: string, requ
   return order;
 }
 
+async function isRepeat(db: Db, userId: string, id: string, { event_id, qty }: NewOrder) {
+  const earlier = await findOrder(db, id);
+  if (!earlier) return false;
+  if (earlier.user_id === userId && earlier.event_id === event_id && earlier.qty === qty)
+    return true;
+  throw idTaken();
+}
+
 /** The hold is committed before the gateway hears of it, so a crash leaves an order to ask about. */
 export async function placeOrder(ctx: Context, viewer: Viewer, request: NewOrder): Promise<Order> {
   const { id = randomUUID(), card } = request;
   const { event } = await requireEvent(ctx.db, request.event_id, viewer);
   await ctx.limit(ORDERS, viewer.id);
-  const order = await ctx.db.transaction((tx) => holdSeats(tx, ctx, viewer.id, id, request));
+  const order = await ctx.db
+    .transaction((tx) => holdSeats(tx, ctx, viewer.id, id, request))
+    .catch(async (error: unknown) => {
+      // A repeat is always refused above, if only for its id. Asking here keeps the lock short.
+      if (!(error instanceof Refusal && (await isRepeat(ctx.db, viewer.id, id, request))))
+        throw error;
+    });
   if (order?.amount_cents && ctx.payments && card)
     await chargeOrder(ctx, ctx.payments, order, { card, description: event.title });
   return ownOrder(ctx.db, viewer, id);

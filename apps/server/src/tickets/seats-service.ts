@@ -18,6 +18,7 @@ function newTicketCode(): string {
 /** Null where there is no limit. It is final only while the event is locked. */
 export async function seatsLeft(db: Db, event: EventRow, now: Date): Promise<number | null> {
   if (event.capacity === null) return null;
+  if (event.sold >= event.capacity) return 0;
   return Math.max(0, event.capacity - event.sold - (await countHeldSeats(db, event.id, now)));
 }
 
