@@ -31,7 +31,7 @@ const SYNONYMS = {
       "title name event summary subject nametext show showname headline artist headliner titulo nombre evento",
     starts_at:
       "startsat startat start starts startdatetime datetime datetimelocal dateandtime startlocal startutc dtstart startdate datestart date dates localdate begin begins when fecha day",
-    start_time: "starttime timestart time showtime localtime times hora hours doors",
+    start_time: "starttime timestart time showtime localtime times schedule hora hours doors",
     ends_at: "endsat endat end ends enddatetime endlocal endutc dtend enddate dateend until finish",
     end_time: "endtime timeend",
     venue:

@@ -41,8 +41,12 @@ function readSpan(cells: Cells, habits: DateHabits): { start: Date; end?: Date }
   }
   const start = instantOf(date, time, offset);
   const endTime = last.time ?? until;
-  if (!endTime)
-    return { start, end: last.date && last.date !== date ? endOfDay(last.date) : undefined };
+  if (!endTime) {
+    // A late show whose end is only "tomorrow" does not run through all of tomorrow.
+    const lastNight = time >= "17:00" ? addDays(date, 1) : date;
+    const isOneDay = !last.date || last.date === date || last.date === lastNight;
+    return { start, end: last.date && !isOneDay ? endOfDay(last.date) : undefined };
+  }
   const endOn = (day: string) => instantOf(day, endTime, last.date ? last.offset : offset);
   const end = endOn(last.date ?? date);
   if (+end === +start) return { start };

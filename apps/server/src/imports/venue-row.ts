@@ -82,7 +82,7 @@ export function readEventVenue(cells: Cells): VenueValues {
   const [text, street] = [cells.text("venue"), cells.text("address")];
   const split =
     !street && text.includes(",") && text.length < 500 ? splitLocation(text) : undefined;
-  const name = (split?.address && split.venue_name) || text;
+  const name = split?.address ? (split.venue_name ?? text.split(",")[0]) : text;
   const fields = { name, ...readPlace(cells, split?.address ?? street) };
   return venueColumns(checked(VenueFields, fields, { name: "venue" }));
 }

@@ -80,11 +80,11 @@ async function* recordsIn(bytes: Buffer, delimiter: string): AsyncGenerator<stri
 export async function readCsv(text: string, scoreOf: HeaderScore): Promise<Table> {
   const bytes = Buffer.from(text);
   const { delimiter, headers, row: headerRow } = findHeader(bytes, scoreOf);
-  const lowerHeaders = headers.map((header) => header.toLowerCase());
+  const names = new Set(headers.filter(Boolean).map((header) => header.toLowerCase()));
+  // Files that were joined repeat their header, not always in the same columns.
   const isHeader = (cells: string[]) =>
-    lowerHeaders.every(
-      (header, column) => !header || header === cells[column]?.trim().toLowerCase(),
-    );
+    cells.every((cell) => !cell.trim() || names.has(cell.trim().toLowerCase())) &&
+    cells.filter(Boolean).length >= names.size;
   const rows: TableRow[] = [];
   let row = 0;
   for await (const cells of recordsIn(bytes, delimiter)) {
