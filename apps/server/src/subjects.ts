@@ -15,6 +15,7 @@ import { savedRoutes } from "./saved/routes";
 import { searchRoutes } from "./search/routes";
 import { shareChores } from "./shares/chores";
 import { shareRoutes } from "./shares/routes";
+import { systemChores } from "./system/chores";
 import { systemRoutes } from "./system/routes";
 import { ticketLinkChores } from "./ticket-links/chores";
 import { ticketChores } from "./tickets/chores";
@@ -38,6 +39,7 @@ export const routes: Route[] = [
 ];
 
 export const chores: Chore[] = [
+  ...systemChores,
   ...authChores,
   ...savedChores,
   ...shareChores,

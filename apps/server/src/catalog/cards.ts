@@ -47,7 +47,11 @@ function inNeighborhood({ neighborhood_id }: { neighborhood_id: string | null })
   return { neighborhood_id, neighborhood: findNeighborhood(neighborhood_id)?.name ?? null };
 }
 
-export function eventCard(row: EventCardRow, tastes: TasteProfile): EventCard {
+export function eventCard(
+  row: EventCardRow,
+  tastes: TasteProfile,
+  traits = traitsOf(row),
+): EventCard {
   return {
     type: "event",
     id: row.id,
@@ -62,7 +66,7 @@ export function eventCard(row: EventCardRow, tastes: TasteProfile): EventCard {
     is_hosted: row.is_hosted,
     is_sample: row.is_sample,
     status: row.status,
-    for_you: forYou(tastes, traitsOf(row)),
+    for_you: forYou(tastes, traits),
   };
 }
 

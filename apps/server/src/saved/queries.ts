@@ -2,6 +2,7 @@ import { and, asc, desc, eq, exists, lt, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { eventCardColumns, venueCardColumns } from "../catalog/cards";
 import { only, type Db } from "../platform/database/db";
+import { packed, unpacker } from "../platform/database/packed";
 import { events, venues } from "../platform/database/schema/catalog";
 import {
   appliedWrites,
@@ -18,7 +19,7 @@ const collectionOf = (userId: string, id: string) =>
   and(eq(collections.user_id, userId), eq(collections.id, id));
 
 /** `venue` is the saved venue, or the saved event's. */
-export function listFavorites(
+export async function listFavorites(
   db: Db,
   page: { userId: string; collectionId?: string; before?: number; limit: number },
 ) {
@@ -44,23 +45,41 @@ export function listFavorites(
     .orderBy(desc(favorites.serial))
     .limit(page.limit)
     .as("chosen");
-  return db
-    .select({
+  const shape = {
+    favorite: {
       id: chosen.id,
       target_type: chosen.target_type,
       target_id: chosen.target_id,
       created_at: chosen.created_at,
       serial: chosen.serial,
-      collection_ids: sql<
-        string[]
-      >`array(select collection_id::text from ${collectionItems} where favorite_id = ${chosen.id})`,
-      event: ownEventColumns,
-      venue: venueCardColumns,
-    })
-    .from(chosen)
-    .leftJoin(events, eq(events.id, chosen.target_id))
-    .innerJoin(venues, eq(venues.id, sql`coalesce(${events.venue_id}, ${chosen.target_id})`))
-    .orderBy(desc(chosen.serial));
+    },
+    event: ownEventColumns,
+    venue: venueCardColumns,
+  };
+  const collectionIds = sql`array(select collection_id from ${collectionItems} where favorite_id = ${chosen.id})`;
+  // One JSON value for the whole list costs a fraction of decoding thousands of rows cell by cell.
+  const { list } = only(
+    await db
+      .select({
+        list: sql<[unknown[], unknown[], unknown[], string[]][] | null>`json_agg(json_build_array(
+          ${packed(shape.favorite)}, ${packed(shape.event)}, ${packed(shape.venue)}, ${collectionIds}
+        ) order by ${chosen.serial} desc)`,
+      })
+      .from(chosen)
+      .leftJoin(events, eq(events.id, chosen.target_id))
+      .innerJoin(venues, eq(venues.id, sql`coalesce(${events.venue_id}, ${chosen.target_id})`)),
+  );
+  const [asFavorite, asEvent, asVenue] = [
+    unpacker(shape.favorite),
+    unpacker(shape.event),
+    unpacker(shape.venue),
+  ];
+  return (list ?? []).map(([favorite, event, venue, collection_ids]) => ({
+    favorite: asFavorite(favorite),
+    event: event[0] === null ? null : asEvent(event),
+    venue: asVenue(venue),
+    collection_ids,
+  }));
 }
 
 export async function findFavorite(db: Db, userId: string, targetId: string) {

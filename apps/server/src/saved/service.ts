@@ -48,9 +48,13 @@ export async function favoritesPage(
     before,
     limit: query.limit + 1,
   });
-  const page = toPage(rows, query.limit, (row) => row.serial);
-  const items = page.items.map(({ event, venue, serial, ...favorite }) => ({
-    ...favorite,
+  const page = toPage(rows, query.limit, ({ favorite }) => favorite.serial);
+  const items = page.items.map(({ favorite, event, venue, collection_ids }) => ({
+    id: favorite.id,
+    target_type: favorite.target_type,
+    target_id: favorite.target_id,
+    created_at: favorite.created_at,
+    collection_ids,
     item: event
       ? eventCard(
           { ...event, venue_name: venue.name, neighborhood_id: venue.neighborhood_id },
