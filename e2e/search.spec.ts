@@ -10,7 +10,7 @@ const expectCards = (page: Page, names: string[]) =>
 
 async function choose(page: Page, filter: string, ...choices: RegExp[]) {
   await button(page, filter).click();
-  for (const name of choices) await page.getByRole("dialog").getByLabel(name).click();
+  for (const name of choices) await page.getByRole("dialog").getByLabel(name).check();
   await button(page, "Save").click();
   await expect(page.getByRole("dialog")).toHaveCount(0);
 }

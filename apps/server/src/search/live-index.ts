@@ -1,5 +1,7 @@
 import { DAY, HOUR } from "@city-events/core";
 import { setImmediate as yieldToRequests, setTimeout as sleep } from "node:timers/promises";
+import { ownWrites } from "../catalog/queries";
+import type { Db } from "../platform/database/db";
 import type { Platform } from "../platform/platform";
 import { Catalog } from "./index/catalog";
 import {
@@ -89,6 +91,9 @@ export async function openCatalogIndex(platform: Platform): Promise<CatalogIndex
 
   await last;
   await database.listen("catalog_changed", onChange);
+  // The notification can come after the writer's next request.
+  const onOwnWrite = (written: Db) => written === db && onChange();
+  ownWrites.on("committed", onOwnWrite);
   const timers = [
     setInterval(follow, POLL_MS),
     setInterval(() => catalog.removeEndedBefore(longAgo()), HOUR),
@@ -103,6 +108,7 @@ export async function openCatalogIndex(platform: Platform): Promise<CatalogIndex
     },
     async close() {
       closed = true;
+      ownWrites.off("committed", onOwnWrite);
       timers.forEach(clearInterval);
       await last;
     },

@@ -1,7 +1,6 @@
 import { findNeighborhood } from "@city-events/core";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { ok } from "../support/client";
-import { until } from "../support/process";
 import { startTestServer, type TestServer, type TestUser } from "../support/server";
 
 const hood = (name: string) => findNeighborhood(name)!.id;
@@ -53,7 +52,6 @@ beforeAll(async () => {
     ["Sunflower Nightclub", "03-20T23:00"],
   ]);
   await place("F4BLE 7", "Doral", []);
-  await until("the index", async () => (await names("f4ble")).length);
 });
 afterAll(() => server.stop());
 
@@ -205,22 +203,20 @@ describe("following the catalog", () => {
     const editor = await server.editor();
     const venue = await server.addVenue({ name: "Quartz Room" });
     const event = await server.addEvent({ title: "Zither Recital", venue_id: venue.id });
-    await expect.poll(() => names("zither quartz")).toEqual(["Zither Recital"]);
+    expect(await names("zither quartz")).toEqual(["Zither Recital"]);
     await ok(editor.patch(`/events/${event.id}`, { title: "Oboe Recital" }));
     await ok(editor.patch(`/venues/${venue.id}`, { name: "Basalt Room" }));
-    await expect.poll(() => names("basalt")).toEqual(["Basalt Room", "Oboe Recital"]);
+    expect(await names("basalt")).toEqual(["Basalt Room", "Oboe Recital"]);
     expect([...(await names("zither")), ...(await names("quartz"))]).toEqual([]);
     await ok(editor.post(`/events/${event.id}/cancel`));
-    await expect.poll(() => names("oboe")).toEqual([]);
+    expect(await names("oboe")).toEqual([]);
   });
 
   test("a pending event appears for its creator alone", async () => {
     const venue = await server.addVenue();
     const fields = { title: "Secret Picnic", venue_id: venue.id, starts_at: "2027-03-06T12:00:00" };
     await ok(user.post("/events", fields));
-    await expect
-      .poll(async () => (await search({ q: "picnic" })).items)
-      .toMatchObject([{ status: "pending" }]);
+    expect((await search({ q: "picnic" })).items).toMatchObject([{ status: "pending" }]);
     for (const other of [await server.signIn(), await server.editor()])
       expect(await search({ q: "picnc" }, other)).toMatchObject({ total: 0, marks: [] });
   });
@@ -244,15 +240,13 @@ describe("following the catalog", () => {
         await names("bolero"),
       ];
     };
-    await expect.poll(async () => (await search({ q: "bolero" })).total).toBe(48);
+    expect((await search({ q: "bolero" })).total).toBe(48);
     const before = await outcome();
     for (const { id, venue } of events.slice(12)) {
       await ok(editor.patch(`/venues/${venue.id}`, { is_partner: true }));
       await ok(editor.patch(`/events/${id}`, { is_hosted: true }));
     }
-    await expect
-      .poll(async () => (await search({ q: "bolero 23", day: "today" })).items[0].is_hosted)
-      .toBe(true);
+    expect((await search({ q: "bolero 23", day: "today" })).items[0].is_hosted).toBe(true);
     expect(await outcome()).toEqual(before);
     expect(before[0][0][1]).toEqual({ reasons: ["You picked salsa"] });
   });

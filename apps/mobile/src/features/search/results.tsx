@@ -1,7 +1,6 @@
 import type { SearchItem } from "@city-events/core";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { FlashList } from "@shopify/flash-list";
 import { observer } from "mobx-react-lite";
-import { useLayoutEffect, useRef } from "react";
 import { Platform, View } from "react-native";
 import { ResultCard } from "@/components/cards";
 import { ListEnd } from "@/components/screen";
@@ -15,11 +14,18 @@ import { finder } from "./finder";
 import { markedIn } from "./marks";
 import { NoResults } from "./no-results";
 import { ResultsHeader } from "./results-header";
+import { useListPlace } from "./use-list-place";
 
 /** On the web any scroll counts as a drag, so going back to the top would blur the field. */
 const KEYBOARD_ON_SCROLL = Platform.OS === "web" ? "none" : "on-drag";
 
-function Result({ item, marks }: { item: SearchItem; marks: string[] }) {
+interface ResultProps {
+  item: SearchItem;
+  marks: string[];
+  onOpen: (item: SearchItem) => void;
+}
+
+function Result({ item, marks, onOpen }: ResultProps) {
   const moreDates = item.type === "event" ? item.more_dates : 0;
   return (
     <View className="px-4">
@@ -27,21 +33,22 @@ function Result({ item, marks }: { item: SearchItem; marks: string[] }) {
         card={item}
         mark={(text) => markedIn(text, marks)}
         note={moreDates > 0 ? plural(moreDates, "more date") : undefined}
-        onPress={() => {
-          finder().remember();
-          openCard(item);
-        }}
+        onPress={() => onOpen(item)}
       />
     </View>
   );
 }
 
 export const Results = observer(function Results() {
-  const { shown, failure, load, loadMore } = finder();
+  const { shown, failure, load, loadMore, remember } = finder();
   const { refreshing, pull } = usePull(load);
-  const list = useRef<FlashListRef<SearchItem>>(null);
-  const searchKey = shown && keyOf(shown.criteria);
-  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
+  const { list, keepPlace } = useListPlace<SearchItem>(shown && keyOf(shown.criteria));
+
+  function open(item: SearchItem) {
+    keepPlace();
+    remember();
+    openCard(item);
+  }
 
   if (!shown && failure)
     return (
@@ -60,7 +67,7 @@ export const Results = observer(function Results() {
       testID="results"
       data={shown.items}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <Result item={item} marks={shown.marks} />}
+      renderItem={({ item }) => <Result item={item} marks={shown.marks} onOpen={open} />}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode={KEYBOARD_ON_SCROLL}
       keyboardShouldPersistTaps="handled"

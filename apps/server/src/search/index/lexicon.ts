@@ -43,8 +43,4 @@ export class Lexicon {
       this.words.delete(term);
     }
   }
-
-  get postingCount(): number {
-    return [...this.postings.values()].reduce((sum, postings) => sum + postings.length, 0);
-  }
 }

@@ -102,7 +102,7 @@ export class Search {
   }
 
   private match(plan: Plan, readings: Reading[][]): Matches {
-    return Matches.ofAll(this.catalog, readings, plan.required, this.who);
+    return Matches.ofAll(this.catalog, readings, plan, this.who);
   }
 
   private find(plan: Plan, readings: Reading[][], matches: Matches): Finding {

@@ -1,12 +1,16 @@
 import type { Catalog } from "../index/catalog";
 import { Audience } from "../index/columns";
 import { Field, fieldIn, NO_POSITION, positionIn, slotIn } from "../index/postings";
+import type { Plan } from "./plan";
 import { Quality, type Reading } from "./readings";
 import type { WordSet } from "./words";
 
 /** By Field: name, alias, venue, topic, neighborhood, address. */
 const POINTS = [100, 95, 80, 70, 60, 35];
-const OPTIONAL_WORD_SHARE = 0.25;
+/** A street that stands for its neighborhood counts most where it is the address. */
+const OPTIONAL_POINTS = [25, 24, 20, 17, 5, 24];
+/** Filler only helps to complete a name. */
+const FILLER_POINTS = [0, 0, 0, 0, 0, 0];
 
 export interface Onlooker {
   id: string;
@@ -55,7 +59,7 @@ export class Matches {
   }
 
   /** Items with every required word. The other words only add points. */
-  static ofAll(catalog: Catalog, readings: Reading[][], required: WordSet, who: Onlooker) {
+  static ofAll(catalog: Catalog, readings: Reading[][], { required, filler }: Plan, who: Onlooker) {
     const matches = Matches.blank(catalog);
     const sizeOf = (at: number) => readings[at]!.reduce((sum, r) => sum + r.postings.length, 0);
     const isRequired = (at: number) => (required & (1 << at)) !== 0;
@@ -64,11 +68,17 @@ export class Matches {
       .sort((a, b) => sizeOf(a) - sizeOf(b));
     let soFar = 0;
     for (const at of rarestFirst) {
-      matches.tally(readings[at]!, at, soFar, 1);
+      matches.tally(readings[at]!, at, soFar, POINTS);
       soFar |= 1 << at;
     }
     for (const at of readings.keys())
-      if (!isRequired(at)) matches.tally(readings[at]!, at, required, OPTIONAL_WORD_SHARE);
+      if (!isRequired(at))
+        matches.tally(
+          readings[at]!,
+          at,
+          required,
+          filler & (1 << at) ? FILLER_POINTS : OPTIONAL_POINTS,
+        );
     if (required === 0) matches.takeEverySlot(catalog.items.length);
     return matches.keep(catalog, required, who);
   }
@@ -76,12 +86,13 @@ export class Matches {
   /** Items with any of the words. */
   static ofAny(catalog: Catalog, readings: Reading[][], words: WordSet, who: Onlooker) {
     const matches = Matches.blank(catalog);
-    for (const at of readings.keys()) if (words & (1 << at)) matches.tally(readings[at]!, at, 0, 1);
+    for (const at of readings.keys())
+      if (words & (1 << at)) matches.tally(readings[at]!, at, 0, POINTS);
     return matches.keep(catalog, 0, who);
   }
 
   /** Credits one word to the slots that already hold the words in `needed`. */
-  private tally(readings: Reading[], at: number, needed: WordSet, share: number): void {
+  private tally(readings: Reading[], at: number, needed: WordSet, worth: number[]): void {
     const { points, found, named, exact, nameHits, inPlace, bestForWord } = this;
     const word = 1 << at;
     for (const { postings, quality } of readings) {
@@ -95,7 +106,7 @@ export class Matches {
           points[slot] = named[slot] = exact[slot] = nameHits[slot] = inPlace[slot] = 0;
         }
         const field = fieldIn(posting);
-        const earned = POINTS[field]! * quality * share;
+        const earned = worth[field]! * quality;
         const best = before & word ? bestForWord[slot]! : 0;
         if (earned > best) points[slot]! += (bestForWord[slot] = earned) - best;
         found[slot] = before | word;

@@ -6,7 +6,7 @@ export const squash = (text: string) => fold(text).replaceAll(" ", "");
 
 /** Numbers are never forgiven: 107 is not 108. */
 export function typosAllowed(word: string): number {
-  if (word.length < 4 || /^\d/.test(word)) return 0;
+  if (word.length < 4 || /^\d+\D{0,3}$/.test(word)) return 0;
   return word.length < 8 ? 1 : 2;
 }
 
