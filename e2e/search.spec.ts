@@ -1,10 +1,11 @@
 import type { Page, Route } from "@playwright/test";
-import { button, cards, cutOff, expect, openTab, test } from "./support/test";
+import { button, cutOff, expect, openTab, test } from "./support/test";
 
 // A clock of its own gives this file a server of its own. It is a Wednesday.
 test.use({ serverOptions: { now: "2027-03-03T17:30:00-05:00" } });
 
 const field = (page: Page) => page.getByRole("searchbox", { name: "Search" });
+const cards = (page: Page) => page.getByTestId("results").getByTestId("card");
 const expectCards = (page: Page, names: string[]) =>
   expect(cards(page)).toHaveText(names.map((name) => new RegExp(name)));
 
@@ -33,7 +34,7 @@ test.beforeAll(async ({ seed }) => {
 test.beforeEach(async ({ page, signIn }) => {
   await signIn(page);
   await openTab(page, "Search");
-  await expect(page.getByText("Coming up")).toBeVisible();
+  await expect(page.getByText("Coming up", { exact: true })).toBeVisible();
 });
 
 test("check 3: Saturday, evening and one neighborhood list only that", async ({ page }) => {

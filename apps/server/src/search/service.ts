@@ -1,9 +1,7 @@
 import {
-  foldedWords,
   SEARCH_FILTERS,
   SEARCH_LIMITS,
   type SearchAnswer,
-  type SearchItem,
   type SearchQuery,
   type TasteProfile,
 } from "@city-events/core";
@@ -13,28 +11,13 @@ import { readCursor, toPage } from "../platform/cursor";
 import type { Catalog } from "./index/catalog";
 import { cardOfEvent } from "./index/items";
 import { KEPT_AFTER_END } from "./live-index";
-import { Search, type Finding } from "./query/find";
+import { Search } from "./query/find";
+import { marksOn } from "./query/marks";
 import type { Onlooker } from "./query/matches";
 import { wordsIn } from "./query/words";
-import { conceptsFor } from "./text/vocabulary";
 
 /** Later pages are taken at the first page's time, so that results do not shift between them. */
 const Cursor = z.object({ score: z.number(), start: z.number(), tie: z.string(), now: z.number() });
-
-function textOf(item: SearchItem): string {
-  return item.type === "event"
-    ? `${item.title} ${item.venue.name} ${item.venue.neighborhood ?? ""}`
-    : `${item.name} ${item.neighborhood ?? ""} ${item.address ?? ""}`;
-}
-
-/** Only words of the page are given: the others may come from what this user may not see. */
-function marksOn(items: SearchItem[], { plan, readings }: Finding): string[] {
-  const telling = readings.filter((_, at) => (plan.required | ~plan.filler) & (1 << at));
-  const terms = new Set(telling.flatMap((ways) => ways.flatMap((reading) => reading.terms)));
-  if (terms.size === 0) return [];
-  const isMarked = (word: string) => terms.has(word) || conceptsFor(word).some((c) => terms.has(c));
-  return [...new Set(foldedWords(items.map(textOf).join(" ")))].filter(isMarked);
-}
 
 function filtersWorthRemoving(catalog: Catalog, query: SearchQuery, who: Onlooker) {
   return SEARCH_FILTERS.filter((filter) => query[filter]?.length)
@@ -75,6 +58,6 @@ export function search(
     inferred: plan.phrases.map(({ filter, label, text }) => ({ filter, label, words: text })),
     left_out: total > 0 ? wordsIn(plan.words, plan.leftOut).map(({ typed }) => typed) : [],
     without: total > 0 ? [] : filtersWorthRemoving(catalog, query, who),
-    marks: marksOn(items, finding),
+    marks: marksOn(items, plan, finding.readings),
   };
 }

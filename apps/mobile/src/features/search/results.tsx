@@ -42,14 +42,14 @@ function Result({ item, marks, onOpen }: ResultProps) {
 export const Results = observer(function Results() {
   const { shown, failure, load, loadMore, remember } = finder();
   const { refreshing, pull } = usePull(load);
-  const { list, keepPlace } = useListPlace<SearchItem>(shown && keyOf(shown.criteria));
+  const { isCovered, listProps } = useListPlace<SearchItem>(shown && keyOf(shown.criteria));
 
   function open(item: SearchItem) {
-    keepPlace();
     remember();
     openCard(item);
   }
 
+  if (isCovered) return null;
   if (!shown && failure)
     return (
       <FailedState error={failure.message} offline={failure.offline} {...{ refreshing, pull }} />
@@ -63,7 +63,7 @@ export const Results = observer(function Results() {
   }
   return (
     <FlashList
-      ref={list}
+      {...listProps}
       testID="results"
       data={shown.items}
       keyExtractor={({ id }) => id}

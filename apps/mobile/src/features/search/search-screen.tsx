@@ -26,7 +26,8 @@ const Notice = observer(function Notice() {
   );
 });
 
-export const SearchScreen = observer(function SearchScreen() {
+/** Not an observer: inside a memoized component, React leaves an effect event stale. */
+export function SearchScreen() {
   const store = finder();
   useAddress(store);
   useFreshening(store.load, store);
@@ -38,4 +39,4 @@ export const SearchScreen = observer(function SearchScreen() {
       <Results />
     </Screen>
   );
-});
+}

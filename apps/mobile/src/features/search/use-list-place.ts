@@ -1,37 +1,33 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { useFocusEffect } from "expo-router";
-import { useCallback, useEffect, useRef } from "react";
+import { useIsFocused } from "expo-router";
+import { useEffect, useRef } from "react";
 import { Platform } from "react-native";
 
-/** A new search starts at the top, and the same one is where it was left on return from a detail. */
+/**
+ * A new search starts at the top, and the same one is where it was left on return from a detail.
+ * On the web a covered screen has no size, so its list would lose its place and ask for every
+ * page. There it is taken down meanwhile, and put back where it was.
+ */
 export function useListPlace<Item>(searchKey: string | undefined) {
   const list = useRef<FlashListRef<Item>>(null);
-  const left = useRef<{ index: number; viewOffset: number }>(undefined);
+  const place = useRef<{ index: number; viewOffset: number }>(undefined);
+  const isCovered = !useIsFocused() && Platform.OS === "web";
 
   useEffect(() => {
-    left.current = undefined;
+    place.current = undefined;
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [searchKey]);
 
-  // On the web a covered screen has no size, so the list forgets its place. Phones keep it.
-  useFocusEffect(
-    useCallback(() => {
-      const place = left.current;
-      left.current = undefined;
-      if (!place || Platform.OS !== "web") return;
-      const frame = requestAnimationFrame(() =>
-        setTimeout(() => void list.current?.scrollToIndex({ ...place, animated: false })),
-      );
-      return () => cancelAnimationFrame(frame);
-    }, []),
-  );
-
-  const keepPlace = useCallback(() => {
+  function onScroll() {
     if (!list.current) return;
     const index = Math.max(0, list.current.getFirstVisibleIndex());
     const top = list.current.getFirstItemOffset() + (list.current.getLayout(index)?.y ?? 0);
-    left.current = { index, viewOffset: list.current.getAbsoluteLastScrollOffset() - top };
-  }, []);
+    place.current = { index, viewOffset: list.current.getAbsoluteLastScrollOffset() - top };
+  }
 
-  return { list, keepPlace };
+  function onLoad() {
+    if (place.current) void list.current?.scrollToIndex({ ...place.current, animated: false });
+  }
+
+  return { isCovered, listProps: { ref: list, onScroll, onLoad } };
 }

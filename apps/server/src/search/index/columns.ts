@@ -17,7 +17,9 @@ export const Audience = { nobody: 0, everyone: 1, creator: 2 } as const;
 export const NO_BUCKET = TIME_BUCKETS.length;
 export const NO_HOOD = NEIGHBORHOODS.length;
 /** A venue's start and end: it comes after every event, and never ends. */
-export const TIMELESS = Number.MAX_SAFE_INTEGER;
+const TIMELESS = Number.MAX_SAFE_INTEGER;
+/** A venue's first day. */
+export const NO_DAY = 2 ** 16 - 1;
 
 const hoodNumbers = new Map(NEIGHBORHOODS.map(({ id }, number) => [id, number]));
 export const hoodNumber = (id: string | null) => hoodNumbers.get(id ?? "") ?? NO_HOOD;
@@ -40,9 +42,10 @@ export class Columns {
   readonly audience: Uint8Array;
   readonly start: Float64Array;
   readonly end: Float64Array;
-  readonly firstDay: Int32Array;
+  /** A quarter the size of `start`, so a pass reads this first, and that only to settle a tie. */
+  readonly firstDay: Uint16Array;
   /** Later than `firstDay` only for an event longer than 24 hours. */
-  readonly lastDay: Int32Array;
+  readonly lastDay: Uint16Array;
   readonly bucket: Uint8Array;
   readonly hood: Uint8Array;
   /** The same for all dates of one night at one venue. */
@@ -53,8 +56,8 @@ export class Columns {
     this.audience = new Uint8Array(capacity);
     this.start = new Float64Array(capacity);
     this.end = new Float64Array(capacity);
-    this.firstDay = new Int32Array(capacity);
-    this.lastDay = new Int32Array(capacity);
+    this.firstDay = new Uint16Array(capacity);
+    this.lastDay = new Uint16Array(capacity);
     this.bucket = new Uint8Array(capacity);
     this.hood = new Uint8Array(capacity);
     this.series = new Int32Array(capacity);
@@ -75,6 +78,7 @@ export class Columns {
     if (item.type === "venue") {
       this.hood[slot] = hoodNumber(item.neighborhood_id);
       this.start[slot] = this.end[slot] = TIMELESS;
+      this.firstDay[slot] = NO_DAY;
       return;
     }
     const [start, end] = [item.starts_at, endOf(item)];
@@ -82,8 +86,8 @@ export class Columns {
     this.hood[slot] = hoodNumber(item.venue.neighborhood_id);
     this.start[slot] = start;
     this.end[slot] = end;
-    this.firstDay[slot] = dayNumber(start);
-    this.lastDay[slot] = dayNumber(end - start > DAY ? end - 1 : start);
+    this.firstDay[slot] = Math.min(dayNumber(start), NO_DAY - 1);
+    this.lastDay[slot] = Math.min(dayNumber(end - start > DAY ? end - 1 : start), NO_DAY - 1);
     this.bucket[slot] = bucket ? TIME_BUCKETS.indexOf(bucket) : NO_BUCKET;
   }
 }

@@ -18,6 +18,9 @@ import { Field, NO_POSITION, placeOf } from "./postings";
 /** The sign keeps initials out of reach of prefixes and typos. */
 export const initialsTerm = (letters: string) => `.${letters}`;
 
+/** A lone letter would be the prefix of thousands of words, so it has a term of its own. */
+export const firstLetterTerm = (letter: string) => `^${letter}`;
+
 function conceptsAt(words: string[], from: number, field: Field): string[] {
   const concepts = [];
   let saying = "";
@@ -28,8 +31,10 @@ function conceptsAt(words: string[], from: number, field: Field): string[] {
   return concepts;
 }
 
-function termsOf(text: string, field: Field): PlacedTerm[] {
-  return foldedWords(text).flatMap((word, position, words) =>
+const termsOf = (text: string, field: Field) => termsOfWords(foldedWords(text), field);
+
+function termsOfWords(words: string[], field: Field): PlacedTerm[] {
+  return words.flatMap((word, position) =>
     [word, ...plainSpellings(word), ...conceptsAt(words, position, field)].map(
       (term) => [term, placeOf(field, position)] as const,
     ),
@@ -43,6 +48,13 @@ function sharedTermsOf(text: string, field: Field): PlacedTerm[] {
   const terms = recent.get(field + text) ?? termsOf(text, field);
   recent.set(field + text, terms);
   return terms;
+}
+
+function nameTerms(name: string): PlacedTerm[] {
+  const words = foldedWords(name);
+  const telling = words.filter((word, at) => at === 0 || !FILLER.has(word));
+  const letters = [...new Set(telling.map((word) => firstLetterTerm(word.charAt(0))))];
+  return [...termsOfWords(words, Field.name), ...unplaced(letters, Field.name)];
 }
 
 const unplaced = (terms: string[], field: Field) =>
@@ -78,7 +90,7 @@ export function hostTerms(venue: IndexedVenue): PlacedTerm[] {
 
 export function venueTerms(venue: IndexedVenue): PlacedTerm[] {
   const described = [
-    ...termsOf(venue.name, Field.name),
+    ...nameTerms(venue.name),
     ...venue.tags.flatMap((tag) => sharedTermsOf(tag, Field.topic)),
   ];
   const servesFood = described.some(([term]) => CUISINES.has(term));
@@ -98,10 +110,9 @@ export function eventTerms(event: IndexedEvent): PlacedTerm[] {
   const topics = [...event.tags];
   if (event.category !== "other") topics.push(categoryLabel(event.category));
   if (/^(?:free|gratis|no cover)\b/i.test(event.price_text ?? "")) topics.push("free");
-  return [
-    ...termsOf(event.title, Field.name),
-    ...topics.flatMap((topic) => sharedTermsOf(topic, Field.topic)),
-  ];
+  // A tag often repeats the category.
+  const onceEach = new Map(topics.flatMap((topic) => sharedTermsOf(topic, Field.topic)));
+  return [...nameTerms(event.title), ...onceEach];
 }
 
 /** One bit for each word that must be typed for a name to be whole. */

@@ -48,6 +48,7 @@ const MONTH_WORDS = [
 /** The words that are worth correcting when they are mistyped or half typed. */
 export const CALENDAR_WORDS = [...WEEKDAY_WORDS, ...MONTH_WORDS]
   .flatMap((words) => words.split("|").slice(0, 2))
+  .concat(WEEKDAYS.map((weekday) => `${weekday}s`))
   .concat("today tonight tomorrow manana weekend morning afternoon evening night".split(" "));
 
 const WEEKDAY = WEEKDAY_WORDS.join("|");

@@ -1,5 +1,5 @@
 import type { Catalog } from "../index/catalog";
-import { Audience } from "../index/columns";
+import { Audience, dayNumber } from "../index/columns";
 import { Field, fieldIn, NO_POSITION, positionIn, slotIn } from "../index/postings";
 import type { Plan } from "./plan";
 import { Quality, type Reading } from "./readings";
@@ -12,131 +12,160 @@ const OPTIONAL_POINTS = [25, 24, 20, 17, 5, 24];
 /** Filler only helps to complete a name. */
 const FILLER_POINTS = [0, 0, 0, 0, 0, 0];
 
+// A match is one row of numbers. They lie side by side, so reading one fetches them all.
+const SCORE = 0;
+const BEST_FOR_WORD = 1;
+const FOUND = 2;
+const NAMED = 3;
+const EXACT = 4;
+const IN_PLACE = 5;
+const NAME_HITS = 6;
+const SLOT = 7;
+const ROW_LENGTH = 8;
+
 export interface Onlooker {
   id: string;
   now: number;
 }
 
 /**
- * What the query's words matched in each slot. A search runs to its end without waiting, so
- * one of these serves them all, and a search allocates nothing the size of the catalog.
+ * What the query's words matched. A search runs to its end without waiting, so one of these
+ * serves them all, and a search allocates nothing the size of the catalog.
  */
 export class Matches {
   /** The first `count` are the slots that hold every required word, and that the user may see. */
   readonly slots: Int32Array;
   count = 0;
-  readonly points: Float32Array;
-  /** The query's words that were found anywhere. */
-  readonly found: Int32Array;
-  /** Those found in the item's name or aliases, or in its venue's. */
-  readonly named: Int32Array;
-  /** Those found in its own name just as they were typed. */
-  readonly exact: Int32Array;
-  /** The positions in its own name that were matched. */
-  readonly nameHits: Int32Array;
-  /** The query's words that stand at the same position in its own name. */
-  readonly inPlace: Int32Array;
-  private readonly bestForWord: Float32Array;
+  /** By slot, where its row starts. Slots that matched nothing share the first row, of zeros. */
+  private readonly rowOf: Int32Array;
+  private readonly rows: Int32Array;
+  private rowsEnd = ROW_LENGTH;
 
   private constructor(private readonly capacity: number) {
     this.slots = new Int32Array(capacity);
-    this.points = new Float32Array(capacity);
-    this.found = new Int32Array(capacity);
-    this.named = new Int32Array(capacity);
-    this.exact = new Int32Array(capacity);
-    this.nameHits = new Int32Array(capacity);
-    this.inPlace = new Int32Array(capacity);
-    this.bestForWord = new Float32Array(capacity);
+    this.rowOf = new Int32Array(capacity);
+    this.rows = new Int32Array((capacity + 1) * ROW_LENGTH);
   }
 
   private static shared = new Matches(0);
 
-  private static blank({ columns, items }: Catalog): Matches {
-    if (Matches.shared.capacity < columns.capacity) Matches.shared = new Matches(columns.capacity);
-    Matches.shared.found.fill(0, 0, items.length);
-    Matches.shared.count = 0;
-    return Matches.shared;
+  private static blank({ columns: { capacity } }: Catalog): Matches {
+    if (Matches.shared.capacity < capacity) Matches.shared = new Matches(capacity);
+    return Matches.shared.clear();
   }
 
   /** Items with every required word. The other words only add points. */
-  static ofAll(catalog: Catalog, readings: Reading[][], { required, filler }: Plan, who: Onlooker) {
+  static ofAll(catalog: Catalog, readings: Reading[][], plan: Plan, who: Onlooker): Matches {
+    const { required, filler } = plan;
     const matches = Matches.blank(catalog);
-    const sizeOf = (at: number) => readings[at]!.reduce((sum, r) => sum + r.postings.length, 0);
-    const isRequired = (at: number) => (required & (1 << at)) !== 0;
-    const rarestFirst = [...readings.keys()]
-      .filter(isRequired)
-      .sort((a, b) => sizeOf(a) - sizeOf(b));
+    const rarestFirst = readings
+      .map((ways, at) => ({ ways, at, size: ways.reduce((n, way) => n + way.postings.length, 0) }))
+      .sort((a, b) => a.size - b.size);
     let soFar = 0;
-    for (const at of rarestFirst) {
-      matches.tally(readings[at]!, at, soFar, POINTS);
+    for (const { ways, at } of rarestFirst.filter(({ at }) => required & (1 << at))) {
+      matches.tally(ways, at, soFar, POINTS);
       soFar |= 1 << at;
     }
-    for (const at of readings.keys())
-      if (!isRequired(at))
-        matches.tally(
-          readings[at]!,
-          at,
-          required,
-          filler & (1 << at) ? FILLER_POINTS : OPTIONAL_POINTS,
-        );
-    if (required === 0) matches.takeEverySlot(catalog.items.length);
-    return matches.keep(catalog, required, who);
+    for (const { ways, at } of rarestFirst.filter(({ at }) => ~required & (1 << at)))
+      matches.tally(ways, at, required, filler & (1 << at) ? FILLER_POINTS : OPTIONAL_POINTS);
+    return matches.list(catalog, required || null, who);
   }
 
   /** Items with any of the words. */
-  static ofAny(catalog: Catalog, readings: Reading[][], words: WordSet, who: Onlooker) {
+  static ofAny(catalog: Catalog, readings: Reading[][], words: WordSet, who: Onlooker): Matches {
     const matches = Matches.blank(catalog);
-    for (const at of readings.keys())
-      if (words & (1 << at)) matches.tally(readings[at]!, at, 0, POINTS);
-    return matches.keep(catalog, 0, who);
+    for (const [at, ways] of readings.entries())
+      if (words & (1 << at)) matches.tally(ways, at, 0, POINTS);
+    return matches.list(catalog, 0, who);
   }
 
-  /** Credits one word to the slots that already hold the words in `needed`. */
+  points(slot: number): number {
+    return this.rows[this.rowOf[slot]! + SCORE]!;
+  }
+
+  /** The query's words that were found anywhere. */
+  found(slot: number): WordSet {
+    return this.rows[this.rowOf[slot]! + FOUND]!;
+  }
+
+  /** Those found in the item's name or aliases, or in its venue's. */
+  named(slot: number): WordSet {
+    return this.rows[this.rowOf[slot]! + NAMED]!;
+  }
+
+  /** Those found in its own name just as they were typed. */
+  exact(slot: number): WordSet {
+    return this.rows[this.rowOf[slot]! + EXACT]!;
+  }
+
+  /** Those that stand at the same position in its own name as in the query. */
+  inPlace(slot: number): WordSet {
+    return this.rows[this.rowOf[slot]! + IN_PLACE]!;
+  }
+
+  /** One bit for each position in its own name that was matched. */
+  nameHits(slot: number): number {
+    return this.rows[this.rowOf[slot]! + NAME_HITS]!;
+  }
+
+  private clear(): this {
+    const { rows, rowOf, rowsEnd } = this;
+    for (let row = ROW_LENGTH; row < rowsEnd; row += ROW_LENGTH) rowOf[rows[row + SLOT]!] = 0;
+    rows.fill(0, 0, rowsEnd);
+    this.rowsEnd = ROW_LENGTH;
+    this.count = 0;
+    return this;
+  }
+
+  /** Credits one word, by its best reading, to the slots that already hold the `needed` words. */
   private tally(readings: Reading[], at: number, needed: WordSet, worth: number[]): void {
-    const { points, found, named, exact, nameHits, inPlace, bestForWord } = this;
+    const { rows, rowOf } = this;
     const word = 1 << at;
     for (const { postings, quality } of readings) {
+      const asTyped = quality === Quality.exact ? word : 0;
       for (let index = 0; index < postings.length; index++) {
         const posting = postings[index]!;
-        const slot = slotIn(posting);
-        const before = found[slot]!;
-        if ((before & needed) !== needed) continue;
-        if (before === 0) {
-          this.slots[this.count++] = slot;
-          points[slot] = named[slot] = exact[slot] = nameHits[slot] = inPlace[slot] = 0;
+        let row = rowOf[slotIn(posting)]!;
+        const found = rows[row + FOUND]!;
+        if ((found & needed) !== needed) continue;
+        if (row === 0) {
+          row = rowOf[slotIn(posting)] = this.rowsEnd;
+          rows[row + SLOT] = slotIn(posting);
+          this.rowsEnd += ROW_LENGTH;
         }
         const field = fieldIn(posting);
-        const earned = worth[field]! * quality;
-        const best = before & word ? bestForWord[slot]! : 0;
-        if (earned > best) points[slot]! += (bestForWord[slot] = earned) - best;
-        found[slot] = before | word;
-        if (field <= Field.venue) named[slot]! |= word;
+        const best = found & word ? rows[row + BEST_FOR_WORD]! : 0;
+        const earned = Math.max(best, (worth[field]! * quality) | 0);
+        rows[row + SCORE]! += earned - best;
+        rows[row + BEST_FOR_WORD] = earned;
+        rows[row + FOUND] = found | word;
+        if (field <= Field.venue) rows[row + NAMED]! |= word;
         if (field !== Field.name || positionIn(posting) === NO_POSITION) continue;
-        nameHits[slot]! |= 1 << positionIn(posting);
-        if (quality === Quality.exact) exact[slot]! |= word;
-        if (positionIn(posting) === at) inPlace[slot]! |= word;
+        rows[row + NAME_HITS]! |= 1 << positionIn(posting);
+        rows[row + EXACT]! |= asTyped;
+        if (positionIn(posting) === at) rows[row + IN_PLACE]! |= word;
       }
     }
   }
 
-  private takeEverySlot(count: number): void {
-    for (let slot = 0; slot < count; slot++) this.slots[slot] = slot;
-    this.count = count;
-  }
-
-  private keep({ columns, items }: Catalog, required: WordSet, who: Onlooker): this {
-    const { slots, found } = this;
-    const { audience, end } = columns;
-    let kept = 0;
-    for (let index = 0; index < this.count; index++) {
-      const slot = slots[index]!;
-      if ((found[slot]! & required) !== required || end[slot]! <= who.now) continue;
+  /** With `null`, every slot is listed, matched or not. */
+  private list({ columns, items }: Catalog, required: WordSet | null, who: Onlooker): this {
+    const { rows, slots } = this;
+    const { audience, firstDay, end } = columns;
+    const { everyone, creator } = Audience;
+    const today = dayNumber(who.now);
+    const candidates = required === null ? items.length : this.rowsEnd / ROW_LENGTH - 1;
+    let count = 0;
+    for (let index = 0; index < candidates; index++) {
+      const row = (index + 1) * ROW_LENGTH;
+      if (required !== null && (rows[row + FOUND]! & required) !== required) continue;
+      const slot = required === null ? index : rows[row + SLOT]!;
       const isVisible =
-        audience[slot] === Audience.everyone ||
-        (audience[slot] === Audience.creator && items[slot]?.created_by === who.id);
-      if (isVisible) slots[kept++] = slot;
+        audience[slot] === everyone ||
+        (audience[slot] === creator && items[slot]?.created_by === who.id);
+      if (isVisible && (firstDay[slot]! > today || end[slot]! > who.now)) slots[count++] = slot;
     }
-    this.count = kept;
+    this.count = count;
     return this;
   }
 }

@@ -19,7 +19,7 @@ export function excusedByName(plan: Plan, matches: Matches, columns: Columns, si
 
   for (let index = 0; index < matches.count; index++) {
     const slot = matches.slots[index]!;
-    const named = matches.found[slot] === 0 ? 0 : matches.named[slot]!;
+    const named = matches.named(slot);
     if ((named & required) !== required || (named & ~required) === 0) continue;
     const misses = sieve.misses(slot);
     if (misses === 0) withinFilters.add(series[slot]!);

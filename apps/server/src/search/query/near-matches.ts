@@ -4,6 +4,10 @@ import type { Reading } from "./readings";
 import { countBits, type WordSet } from "./words";
 
 const MOST_TRIES = 4;
+/** Words that this many results hold say as little as any can. */
+const COMMON = 100;
+
+const rarity = (results: number) => Math.log((10 * COMMON) / results);
 
 /**
  * The sets of required words that some item does hold, best first: as many words as can be, and
@@ -15,15 +19,16 @@ export function partsThatMatch(
   required: WordSet,
   who: Onlooker,
 ): WordSet[] {
-  const { slots, count, found, points } = Matches.ofAny(catalog, readings, required, who);
-  const parts = new Map<WordSet, { items: number; points: number }>();
-  for (const slot of slots.subarray(0, count)) {
-    const part = parts.get(found[slot]!);
-    if (!part) parts.set(found[slot]!, { items: 1, points: points[slot]! });
-    else [part.items, part.points] = [part.items + 1, Math.max(part.points, points[slot]!)];
+  const matches = Matches.ofAny(catalog, readings, required, who);
+  const parts = new Map<WordSet, { series: Set<number>; points: number }>();
+  for (const slot of matches.slots.subarray(0, matches.count)) {
+    const part = parts.get(matches.found(slot)) ?? { series: new Set(), points: 0 };
+    if (part.series.size === 0) parts.set(matches.found(slot), part);
+    if (part.series.size < COMMON) part.series.add(catalog.columns.series[slot]!);
+    part.points = Math.max(part.points, matches.points(slot));
   }
   return [...parts]
-    .map(([words, part]) => ({ words, worth: part.points * Math.log(2 + count / part.items) }))
+    .map(([words, { series, points }]) => ({ words, worth: points * rarity(series.size) }))
     .sort((a, b) => countBits(b.words) - countBits(a.words) || b.worth - a.worth)
     .slice(0, MOST_TRIES)
     .map(({ words }) => words);

@@ -1,7 +1,7 @@
 import { findNeighborhood, NEIGHBORHOODS, type SearchFilter } from "@city-events/core";
-import SearchableMap from "minisearch/SearchableMap";
 import { hoodNumber } from "../index/columns";
-import { nearKeys, squash } from "../text/spelling";
+import { Speller } from "../text/speller";
+import { squash } from "../text/spelling";
 import { AREAS, FILLER, MOST_WORDS_IN_A_SAYING, namesOf } from "../text/vocabulary";
 import { CALENDAR_WORDS, calendarPhraseAt, type Meaning } from "./calendar-phrases";
 import { wordRange, type Word, type WordSet } from "./words";
@@ -14,14 +14,14 @@ export interface Phrase extends Meaning {
   text: string;
 }
 
-const calendarWords = SearchableMap.from(CALENDAR_WORDS.map((word) => [word, true]));
+const calendarSpeller = new Speller(CALENDAR_WORDS);
 
 function place(label: string, names: string[]): Meaning {
   const hoods = names.map((name) => hoodNumber(findNeighborhood(name)?.id ?? null));
   return { label, filters: { hoods } };
 }
 
-const places: SearchableMap<Meaning> = SearchableMap.from([
+const places = new Map([
   ...NEIGHBORHOODS.flatMap((hood) =>
     namesOf(hood).map((name): [string, Meaning] => [squash(name), place(hood.name, [hood.id])]),
   ),
@@ -31,14 +31,19 @@ const places: SearchableMap<Meaning> = SearchableMap.from([
   ]),
 ]);
 
+const placeSpeller = new Speller(places.keys());
+
 /** Short words are too like one another: "fried" is not Friday. */
 const LEAST_LETTERS_TO_CORRECT = 5;
 
-function corrected(keys: SearchableMap, text: string, unfinished: boolean): string | undefined {
-  if (text.length < LEAST_LETTERS_TO_CORRECT - Number(unfinished)) return undefined;
-  const [finished, another] = unfinished ? keys.atPrefix(text).keys() : [];
-  if (finished && (!another || keys.get(finished) === keys.get(another))) return finished;
-  return text.length < LEAST_LETTERS_TO_CORRECT ? undefined : [...nearKeys(keys, text).keys()][0];
+function corrected(speller: Speller, text: string): string | undefined {
+  return text.length < LEAST_LETTERS_TO_CORRECT ? undefined : [...speller.near(text).keys()][0];
+}
+
+function asCalendarWord(text: string, unfinished: boolean): string {
+  if (CALENDAR_WORDS.includes(text)) return text;
+  const finished = unfinished && text.length > 3 && CALENDAR_WORDS.find((w) => w.startsWith(text));
+  return finished || (corrected(calendarSpeller, text) ?? text);
 }
 
 function placePhraseAt(words: Word[], from: number, doubtful: WordSet) {
@@ -57,7 +62,7 @@ function placePhraseAt(words: Word[], from: number, doubtful: WordSet) {
     const ends = [words[from], words[from + length - 1]];
     const mayBeSlip = doubtful & wordRange(from, from + length) && length <= 2;
     if (!mayBeSlip || ends.some((word) => FILLER.has(word?.text ?? ""))) continue;
-    const meaning = places.get(corrected(places, text, false) ?? "");
+    const meaning = places.get(corrected(placeSpeller, text) ?? "");
     if (meaning) return { meaning, length };
   }
 }
@@ -66,8 +71,7 @@ function placePhraseAt(words: Word[], from: number, doubtful: WordSet) {
 export function phrasesIn(words: Word[], doubtful: WordSet, now: number): Phrase[] {
   const spelled = words.map(({ text, afterSlash }, at) => {
     if (afterSlash && /^\d/.test(text)) return `/${text}`;
-    const isSlip = doubtful & (1 << at) && !calendarWords.has(text.replace(/s$/, ""));
-    return (isSlip && corrected(calendarWords, text, at === words.length - 1)) || text;
+    return doubtful & (1 << at) ? asCalendarWord(text, at === words.length - 1) : text;
   });
   const sentence = spelled.join(" ");
   const phrases: Phrase[] = [];

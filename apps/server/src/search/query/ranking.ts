@@ -1,6 +1,5 @@
 import type { Catalog } from "../index/catalog";
-import { TIMELESS, type Columns } from "../index/columns";
-import { nameOf } from "../index/items";
+import { NO_DAY, type Columns } from "../index/columns";
 import type { Matches } from "./matches";
 import { countBits, type WordSet } from "./words";
 
@@ -11,44 +10,46 @@ const VENUE_NAME_GAIN = 0.2;
 /** More than a filter's word earns, and less than it earns beside another word of the name. */
 export const OUTSIDE_A_PHRASE = 40;
 
-export const hasWholeName = (slot: number, matches: Matches, { nameBits }: Columns) =>
-  matches.found[slot] !== 0 &&
-  nameBits[slot] !== 0 &&
-  (matches.nameHits[slot]! & nameBits[slot]!) === nameBits[slot];
+const LOWEST_SCORE = -1000;
+
+export function hasWholeName(slot: number, matches: Matches, { nameBits }: Columns): boolean {
+  const hits = matches.nameHits(slot);
+  return hits !== 0 && (hits & nameBits[slot]!) === nameBits[slot];
+}
 
 /** Events that match equally well get equal scores, whatever their length, so the sooner wins. */
 export function scoreOf(slot: number, matches: Matches, columns: Columns, required: WordSet) {
-  if (matches.found[slot] === 0) return 0;
-  const hits = matches.nameHits[slot]!;
-  let score = matches.points[slot]! + WORDS_SIDE_BY_SIDE * countBits(hits & (hits >> 1));
-  if (columns.start[slot] === TIMELESS && matches.named[slot] !== 0) {
-    const nameBits = columns.nameBits[slot]!;
-    const share = hits === 0 ? 1 : countBits(hits & nameBits) / countBits(nameBits);
-    score = score * (1 + VENUE_NAME_GAIN * share) + (hits & 1);
-  }
-  if (!hasWholeName(slot, matches, columns)) return Math.round(score);
-  const exact = matches.exact[slot]!;
-  score = score * WHOLE_NAME_GAIN + countBits(matches.inPlace[slot]!);
-  const isExact = (exact & required) === required && countBits(hits) > 0;
-  return Math.round(isExact ? score + EXACT_NAME * countBits(exact) : score);
+  let score = matches.points(slot);
+  if (matches.named(slot) === 0) return score;
+  const hits = matches.nameHits(slot);
+  score += WORDS_SIDE_BY_SIDE * countBits(hits & (hits >> 1));
+  if (columns.firstDay[slot] === NO_DAY) score = asVenue(score, hits, columns.nameBits[slot]!);
+  if (!hasWholeName(slot, matches, columns)) return score;
+  const exact = matches.exact(slot);
+  score = Math.round(score * WHOLE_NAME_GAIN) + countBits(matches.inPlace(slot));
+  return (exact & required) === required ? score + EXACT_NAME * countBits(exact) : score;
+}
+
+/** A venue gains by how much of its name was typed. With no hits, an alias matched. */
+function asVenue(score: number, hits: number, nameBits: number): number {
+  const share = hits === 0 ? 1 : countBits(hits & nameBits) / countBits(nameBits);
+  return Math.round(score * (1 + VENUE_NAME_GAIN * share)) + (hits & 1);
 }
 
 /** Where a result stands in the order. A page's cursor holds its last one. */
 export interface Rank {
   score: number;
   start: number;
-  /** The first letters of its name, and then its id. */
+  /** Its id. A venue's name goes before it, so that equal venues are in alphabetical order. */
   tie: string;
-}
-
-function tieOf({ items }: Catalog, slot: number): string {
-  const item = items[slot]!;
-  return nameOf(item).slice(0, 16).toLowerCase() + item.id;
 }
 
 /** Keeps the best few of the results that it is offered, in order, from after a cursor. */
 export class Leaders {
   readonly best: (Rank & { slot: number })[] = [];
+  /** The rank of the last one, once there are enough. */
+  private leastScore = LOWEST_SCORE;
+  private latestDay = NO_DAY;
 
   constructor(
     private readonly catalog: Catalog,
@@ -57,17 +58,26 @@ export class Leaders {
   ) {}
 
   offer(slot: number, score: number): void {
-    const { best, after } = this;
-    const start = this.catalog.columns.start[slot]!;
-    const worst = best[this.size - 1];
-    if (worst && (worst.score - score || start - worst.start) > 0) return;
-    if (after && (after.score - score || start - after.start) < 0) return;
-    const rank = { slot, score, start, tie: tieOf(this.catalog, slot) };
+    if (score < this.leastScore) return;
+    if (score > this.leastScore || this.catalog.columns.firstDay[slot]! <= this.latestDay)
+      this.admit(slot, score);
+  }
+
+  private admit(slot: number, score: number): void {
+    const { best, after, size } = this;
+    const { columns, items } = this.catalog;
+    const start = columns.start[slot]!;
+    if (score === this.leastScore && start > best[size - 1]!.start) return;
+    const item = items[slot]!;
+    const tie = item.type === "event" ? item.id : item.name.slice(0, 16).toLowerCase() + item.id;
+    const rank = { slot, score, start, tie };
     if (after && !comesBefore(after, rank)) return;
-    let at = best.length;
-    while (at > 0 && comesBefore(rank, best[at - 1]!)) at--;
-    best.splice(at, 0, rank);
-    if (best.length > this.size) best.pop();
+    let at = Math.min(best.length, size);
+    for (; at > 0 && comesBefore(rank, best[at - 1]!); at--)
+      if (at < size) best[at] = best[at - 1]!;
+    if (at < size) best[at] = rank;
+    const last = best[size - 1];
+    if (last) [this.leastScore, this.latestDay] = [last.score, columns.firstDay[last.slot]!];
   }
 }
 

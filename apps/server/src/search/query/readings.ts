@@ -1,8 +1,8 @@
 import { distance } from "fastest-levenshtein";
 import type { Lexicon } from "../index/lexicon";
-import { initialsTerm } from "../index/terms";
-import { formsOf, nearKeys, swapsOf, typosAllowed } from "../text/spelling";
-import { conceptsFor, MOST_WORDS_IN_A_SAYING, SAYINGS } from "../text/vocabulary";
+import { firstLetterTerm, initialsTerm } from "../index/terms";
+import { formsOf, swapsOf, typosAllowed } from "../text/spelling";
+import { conceptsFor, MOST_WORDS_IN_A_SAYING, SAYING_SPELLER, SAYINGS } from "../text/vocabulary";
 import { postingsInARow, splitsOf } from "./splits";
 import { wordRange, wordsWhere, type Word, type WordSet } from "./words";
 
@@ -59,9 +59,9 @@ class Reader {
 
   mistyped(text: string) {
     const qualityOf = (typos: number) => (typos > 1 ? Quality.typos : Quality.typo);
-    for (const [word, typos] of nearKeys(this.lexicon.words, text))
+    for (const [word, typos] of this.lexicon.speller.near(text))
       for (const form of formsOf(word)) this.add(form, qualityOf(typos));
-    for (const [saying, typos] of nearKeys(SAYINGS, text))
+    for (const [saying, typos] of SAYING_SPELLER.near(text))
       for (const concept of conceptsFor(saying))
         this.add(concept, qualityOf(typos) * Quality.synonym);
   }
@@ -101,11 +101,20 @@ function readAlone(text: string, lexicon: Lexicon, isLast: boolean, lenient: boo
   return reader.readings;
 }
 
+/** The first key press finds names only: with venues and tags it would find everything. */
+function readLoneLetter(letter: string, lexicon: Lexicon): Reading[] {
+  const reader = new Reader(lexicon);
+  reader.add(letter, Quality.exact);
+  reader.add(firstLetterTerm(letter), Quality.prefix);
+  return reader.readings;
+}
+
 /** Every reading of every word. A reading of several words at once is given to each of them. */
 export function readingsOf(words: Word[], lexicon: Lexicon, { optional, lenient }: Manner) {
   const last = words.length - 1;
   const unknown = wordsWhere(words, (text) => !isKnown(text, lexicon)) & ~optional;
   const readings = words.map(({ text }, at) => {
+    if (last === 0 && text.length === 1) return readLoneLetter(text, lexicon);
     if (!(optional & (1 << at))) return readAlone(text, lexicon, at === last, lenient);
     const reader = new Reader(lexicon);
     reader.whole(text);

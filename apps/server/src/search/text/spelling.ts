@@ -1,5 +1,4 @@
 import { fold } from "@city-events/core";
-import type SearchableMap from "minisearch/SearchableMap";
 
 /** Folded and run together, so that spacing makes no difference. */
 export const squash = (text: string) => fold(text).replaceAll(" ", "");
@@ -28,21 +27,6 @@ export function swapsOf(word: string): string[] {
     { length: word.length - 1 },
     (_, at) => word.slice(0, at) + word.charAt(at + 1) + word.charAt(at) + word.slice(at + 2),
   );
-}
-
-/** The keys that `word` may be a slip for, each with its number of typos. A swap is one typo. */
-export function nearKeys(keys: SearchableMap, word: string): Map<string, number> {
-  const allowed = typosAllowed(word);
-  const near = new Map<string, number>();
-  if (allowed === 0) return near;
-  for (const [key, [, typos]] of keys.fuzzyGet(word, 1)) near.set(key, typos);
-  for (const swapped of swapsOf(word)) if (keys.has(swapped)) near.set(swapped, 1);
-  if (allowed === 1 || [...near.values()].includes(1)) return near;
-  for (const key of keys.fuzzyGet(word, 2).keys()) near.set(key, near.get(key) ?? 2);
-  if (near.size > 0) return near;
-  for (const swapped of swapsOf(word))
-    for (const key of keys.fuzzyGet(swapped, 1).keys()) near.set(key, 2);
-  return near;
 }
 
 const LETTER_FOR_DIGIT: Record<string, string> = { 0: "o", 1: "l", 3: "e", 4: "a", 5: "s" };

@@ -1,5 +1,6 @@
 import { fold, NEIGHBORHOODS, TOPICS, type Neighborhood } from "@city-events/core";
 import SearchableMap from "minisearch/SearchableMap";
+import { Speller } from "./speller";
 import { formsOf, squash } from "./spelling";
 import table from "./words.json";
 
@@ -42,10 +43,13 @@ for (const [saying, concepts] of [...conceptsBySaying])
   for (const form of saying.length > 3 ? formsOf(saying) : [])
     if (!conceptsBySaying.has(form) && form.length > 3) conceptsBySaying.set(form, concepts);
 
-/** For prefixes and typos. The keys are squashed. */
+/** For prefixes. The keys are squashed. */
 export const SAYINGS: SearchableMap<string[]> = SearchableMap.from(conceptsBySaying);
 
-export const conceptsFor = (squashed: string) => conceptsBySaying.get(squashed) ?? [];
+export const SAYING_SPELLER = new Speller(conceptsBySaying.keys());
+
+const NONE: readonly string[] = [];
+export const conceptsFor = (squashed: string) => conceptsBySaying.get(squashed) ?? NONE;
 
 export const CUISINES = new Set(groups(table.cuisines).map((words) => conceptOf(words.join())));
 
