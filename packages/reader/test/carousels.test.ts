@@ -97,3 +97,23 @@ test("prefers what a page states to what its poster seems to say", async () => {
     { title: "Cumbia Club: Spring Edition", start: "22:00", venue_name: "Salt Cellar" },
   ]);
 });
+
+test("gives the cover's day to slides that have only times", async () => {
+  const slides = [
+    slide("", "SATURDAY MARCH 6", "AT SALT CELLAR"),
+    slide("DOMINO HOUR", "6PM"),
+    slide("VINYL SOCIAL", "9PM"),
+  ];
+  expect(await eventsIn(await Promise.all(slides))).toMatchObject([
+    { title: "Domino Hour", date: "2027-03-06", start: "18:00", venue_name: "Salt Cellar" },
+    { title: "Vinyl Social", date: "2027-03-06", start: "21:00", venue_name: "Salt Cellar" },
+  ]);
+});
+
+test("keeps a flyer with no date among flyers that have one", async () => {
+  const slides = [render(FLYERS.club), slide("COMEDY HOUR", "8PM", "AT TEATRO CORAL")];
+  expect(await eventsIn(await Promise.all(slides))).toMatchObject([
+    { title: "Cumbia Club" },
+    { title: "Comedy Hour", date: null, start: "20:00" },
+  ]);
+});

@@ -27,9 +27,10 @@ const NARROWEST = 32;
 const WIDEST = 1600;
 /** The height that the model was trained on, with lettering narrowed a little to save time. */
 const CAREFUL = { rows: 48, crop: 1, stretch: 0.85 };
-/** Long lines are plain type, which reads as well from fewer pixels. */
+/** Long lines of small print are plain type, which reads as well from fewer pixels. */
 const QUICK = { rows: 36, crop: 0.88, stretch: 1.13 };
 const LONG_LINE = 9;
+const HEADLINE_SHARE = 0.04;
 const HAS_A_CHANCE = 0.02;
 
 function widestBlank(inked: boolean[], from: number, to: number): number {
@@ -79,7 +80,9 @@ export async function recognize(
   manner?: Partial<typeof CAREFUL>,
 ): Promise<ReadLine> {
   const alphabet = await loadModels();
-  const { rows, crop, stretch } = manner || !isLong(box) ? { ...CAREFUL, ...manner } : QUICK;
+  const isHeadline = box.height > HEADLINE_SHARE * image.width;
+  const { rows, crop, stretch } =
+    manner || !isLong(box) || isHeadline ? { ...CAREFUL, ...manner } : QUICK;
   const natural = Math.round((stretch * rows * box.width) / box.height / STEP) * STEP;
   const columns = Math.max(NARROWEST, Math.min(WIDEST, natural));
   const strip = cutOut(image, { ...box, height: box.height * crop }, columns, rows);

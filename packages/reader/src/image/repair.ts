@@ -74,6 +74,8 @@ const REPAIRS: [RegExp, (match: string, ...groups: string[]) => string][] = [
     () => " | ",
   ],
   [/\p{L}{5,}/gu, nearestExpectedWord],
+  [both(String.raw`(?<=\b${MONTH}\.? \d\d?)[ht]\b`), () => "th"],
+  [/(?<=\d)(?=de )/gi, () => " "],
   // A month that lost its first letter at the edge of a box
   [/\b(?:une|uly|pril)(?= \d)/gi, (rest) => (/pril/i.test(rest) ? "APRIL" : `J${rest}`)],
 ];

@@ -10,6 +10,7 @@ const TITLE_FILLED_FROM = -5;
 /** A venue is never invented: a less likely one is only offered. */
 const VENUE_FILLED_FROM = 0.3;
 const VENUE_OFFERED_FROM = -1.9;
+const NAME_READ_RIGHT = 0.88;
 const KNOWN_VENUE_CONFIDENCE = 0.9;
 
 /** An end is as sure as the start that it was printed with. */
@@ -23,12 +24,18 @@ function untilField(choices: Choice[], start: Field): Field {
   };
 }
 
+/** A name has no form to check, so OCR may have it wrong even when the right lines were chosen. */
+function asName(field: Field): Field {
+  if (field.origin?.from !== "image") return field;
+  return { ...field, confidence: Math.round(100 * field.confidence * NAME_READ_RIGHT) / 100 };
+}
+
 export function toCandidate(draft: Draft, venues: KnownVenue[]): EventCandidate {
-  const title = toField(draft.title, TITLE_FILLED_FROM, TITLE_FILLED_FROM);
+  const title = asName(toField(draft.title, TITLE_FILLED_FROM, TITLE_FILLED_FROM));
   const [date, start] = [toField(draft.date), toField(draft.start)];
   const isFilled = toField(draft.venue_name).confidence >= VENUE_FILLED_FROM;
   const [venue, address] = [
-    toField(draft.venue_name, isFilled ? -Infinity : Infinity, VENUE_OFFERED_FROM),
+    asName(toField(draft.venue_name, isFilled ? -Infinity : Infinity, VENUE_OFFERED_FROM)),
     toField(draft.address),
   ];
   const [lastDay, end] = [chosen(draft.date)?.until, chosen(draft.start)?.until];

@@ -6,7 +6,8 @@ import { choosePrice, chooseTicketLink } from "./tickets";
 import { titlesInText } from "./title-in-text";
 import { titlesOnFlyer } from "./title-on-flyer";
 import { chooseWhen } from "./when";
-import { chooseAddress, chooseVenue } from "./where";
+import { chooseAddress } from "./address";
+import { chooseVenue } from "./venue";
 
 export const FIELDS = [
   "title",
@@ -33,6 +34,7 @@ export interface Draft extends Record<FieldName, Choice[]> {
 
 /** What a page or calendar states outweighs anything read from words. */
 const STATED = 14;
+const SURELY_A_PLACE = 2;
 
 export function eachField(choices: (field: FieldName) => Choice[]): Record<FieldName, Choice[]> {
   return {
@@ -46,15 +48,24 @@ export function eachField(choices: (field: FieldName) => Choice[]): Record<Field
   };
 }
 
+/** All of an event's lines, one row of a line-up, or what stands around the rows. */
+type Part = "whole" | "row" | "heading";
+
 /** Reads passages that are all about one event. */
-export function draftFrom(passages: Passage[], context: Context, isRow = false): Draft {
+export function draftFrom(passages: Passage[], context: Context, part: Part = "whole"): Draft {
   const venues = chooseVenue(passages, context);
+  const title = passages[0]?.placed
+    ? titlesOnFlyer(passages, chosen(venues), part === "row")
+    : titlesInText(passages, chosen(venues));
+  // Cumbia Club is not held at Cumbia Club.
+  const isOnlyTitle = (venue: Choice) =>
+    part !== "heading" &&
+    venue.value === chosen(title, -Infinity)?.value &&
+    venue.score < SURELY_A_PLACE;
   return {
     ...chooseWhen(passages, context),
-    title: passages[0]?.placed
-      ? titlesOnFlyer(passages, chosen(venues), isRow)
-      : titlesInText(passages, chosen(venues)),
-    venue_name: venues,
+    title,
+    venue_name: venues.filter((venue) => !isOnlyTitle(venue)),
     address: chooseAddress(passages),
     price_text: choosePrice(passages),
     ticket_url: chooseTicketLink(passages),

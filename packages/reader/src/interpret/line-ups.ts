@@ -38,14 +38,14 @@ function eventsOfDay(passages: Passage[], context: Context, inLineUp: boolean): 
       0,
     );
   const rows = isListing ? placed : inLineUp || (timed.length > 2 && hasNoName()) ? timed : [];
-  if (rows.length < 2) return [draftFrom(passages, context, inLineUp)];
+  if (rows.length < 2) return [draftFrom(passages, context, inLineUp ? "row" : "whole")];
   const day = draftFrom(
     passages.filter((passage) => !rows.includes(passage) || passage.dates.length > 0),
     context,
   );
   return rows.map((row) =>
     filledFrom(
-      draftFrom([row], context, true),
+      draftFrom([row], context, "row"),
       day,
       isListing ? ["date"] : ["date", "venue_name", "address"],
     ),
@@ -79,7 +79,10 @@ function commonTo(rows: Draft[], shared: Draft): Draft {
   const lone = placed.length === 1 ? shifted(placed[0]?.venue_name ?? [], NAMED_BY_ONE_ROW) : [];
   return {
     ...shared,
-    venue_name: [...shifted(shared.venue_name, shared.isTyped ? HEADS_A_LIST : 0), ...lone],
+    venue_name: [
+      ...shifted(shared.venue_name, shared.isTyped ? HEADS_A_LIST : HEADS_A_LIST / 2),
+      ...lone,
+    ],
   };
 }
 
@@ -109,7 +112,7 @@ export function draftsFrom(passages: Passage[], context: Context): Draft[] {
   const rows = sections.rows
     .flatMap((row) => eventsOfDay(row, rowContext, true))
     .map((row) => ({ ...row, date: shifted(row.date, ONE_OF_A_COLUMN) }));
-  const shared = draftFrom(sections.shared, context);
+  const shared = draftFrom(sections.shared, context, "heading");
   if (isTour(rows, shared)) {
     return rows.map((row) => ({
       ...filledFrom(row, shared, ["start", "ticket_url"]),

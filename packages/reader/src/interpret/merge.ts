@@ -1,52 +1,10 @@
-import { SIMILAR_TITLE, titleSimilarity } from "../similarity";
-import { chosen, ranked, shifted } from "./choices";
+import { chosen, shifted } from "./choices";
 import { type Draft, eachField, type FieldName, filledFrom } from "./drafts";
 import { isDatedEvent, isUndatedEvent } from "./events";
+import { isSameEvent, OWN_TITLE, shareTitle, valueOf } from "./same-event";
 
-/** A title this sure is a name in its own right, and not the best of a slide's leftovers. */
-const OWN_TITLE = 1;
 const PLACE_AND_TICKETS: FieldName[] = ["venue_name", "address", "ticket_url"];
-/** How many of a draft's likeliest titles may stand for it. */
-const TITLES_COMPARED = 3;
 const CAPTION_YIELDS = -4;
-
-const valueOf = (draft: Draft, field: FieldName) => chosen(draft[field])?.value;
-
-function differ(a: Draft, b: Draft, field: FieldName): boolean {
-  const [first, second] = [valueOf(a, field), valueOf(b, field)];
-  return (
-    !!first &&
-    !!second &&
-    !ranked(a[field]).some(({ value, score }) => value === second && score > 0) &&
-    !ranked(b[field]).some(({ value, score }) => value === first && score > 0)
-  );
-}
-
-function shareTitle(a: Draft, b: Draft): boolean {
-  const titles = ({ title }: Draft) =>
-    ranked(title)
-      .slice(0, TITLES_COMPARED)
-      .map(({ value }) => value);
-  const names = (one: Draft, other: Draft) =>
-    titles(other).some(
-      (title) => titleSimilarity(valueOf(one, "title") ?? "", title) >= SIMILAR_TITLE,
-    );
-  return names(a, b) || names(b, a);
-}
-
-function isSameEvent(a: Draft, b: Draft): boolean {
-  if (differ(a, b, "date")) return false;
-  if (shareTitle(a, b))
-    return (
-      !differ(a, b, "start") ||
-      [a, b].some(({ start }) => /door/i.test(chosen(start)?.origin.text ?? ""))
-    );
-  const venues = [a, b].map((draft) => valueOf(draft, "venue_name"));
-  const isElsewhere =
-    venues[0] && venues[1] && titleSimilarity(venues[0], venues[1]) < SIMILAR_TITLE;
-  const isUnnamed = [a, b].some(({ title }) => !chosen(title, OWN_TITLE));
-  return isUnnamed && !isElsewhere && !differ(a, b, "start");
-}
 
 function joined(a: Draft, b: Draft): Draft {
   return {
@@ -82,47 +40,73 @@ function isCover(draft: Draft, all: Draft[]): boolean {
   return days.filter((day) => day >= span.value && day <= (span.until ?? "")).length > 1;
 }
 
-/** The events of a whole share, given each input's drafts. Drafts of one input never merge. */
-export function mergeInputs(inputs: Draft[][]): Draft[] {
+const isNamed = ({ title }: Draft) => !!chosen(title, OWN_TITLE);
+
+/** A cover may give the one day on which each of the other slides gives a time. */
+function withDayOfCover(inputs: Draft[][]): Draft[][] {
+  const [cover, ...otherDated] = inputs.flat().filter(isDatedEvent);
+  const timed = inputs
+    .flat()
+    .filter((draft) => !isDatedEvent(draft) && chosen(draft.start) && isNamed(draft));
+  if (!cover || otherDated.length > 0 || chosen(cover.start) || timed.length < 2) return inputs;
+  const dated = (draft: Draft) =>
+    timed.includes(draft) ? filledFrom(draft, cover, ["date"]) : draft;
+  return inputs.map((drafts) =>
+    drafts.map((draft) => (draft === cover ? { ...cover, date: [] } : dated(draft))),
+  );
+}
+
+function eventsAmong(inputs: Draft[][]): Set<Draft> {
   const all = inputs.flat();
   const covers = inputs.flatMap((drafts) =>
-    drafts.length === 1 && drafts[0] && isCover(drafts[0], all) ? drafts : [],
+    drafts.length === 1 ? drafts.filter((draft) => isCover(draft, all)) : [],
   );
-  const couldBeEvent = all.some(isDatedEvent) ? isDatedEvent : isUndatedEvent;
-  const isEvent = (draft: Draft) =>
-    (draft.isStated || couldBeEvent(draft)) && !covers.includes(draft);
-  let events: Draft[] = [];
+  const dated = all.filter(
+    (draft) => (draft.isStated || isDatedEvent(draft)) && !covers.includes(draft),
+  );
+  // A flyer whose date could not be read is still an event, if it is plainly another one.
+  const standsAlone = (draft: Draft) =>
+    !draft.isTyped &&
+    isNamed(draft) &&
+    !!chosen(draft.venue_name) &&
+    dated.every((event) => chosen(event.start) && !shareTitle(event, draft));
+  const undated = all.filter(
+    (draft) => isUndatedEvent(draft) && (dated.length === 0 || standsAlone(draft)),
+  );
+  return new Set([...dated, ...undated]);
+}
+
+/** Covers, closing slides and remarks make no event, but what they say applies to the rest. */
+function withExtra(events: Draft[], extra: Draft): Draft[] {
+  if (events.some((event) => shareTitle(event, extra))) {
+    return events.map((event) => (shareTitle(event, extra) ? joined(event, extra) : event));
+  }
+  const [only, ...more] = events;
+  if (!only || more.length > 0)
+    return events.map((event) => filledFrom(event, extra, PLACE_AND_TICKETS));
+  const poster = isNamed(only) ? (only.poster ?? extra.poster) : (extra.poster ?? only.poster);
+  return [
+    filledFrom({ ...only, poster }, extra, [...PLACE_AND_TICKETS, "title", "start", "price_text"]),
+  ];
+}
+
+/** The events of a whole share, given each input's drafts. Drafts of one input never merge. */
+export function mergeInputs(given: Draft[][]): Draft[] {
+  const inputs = withDayOfCover(given);
+  const real = eventsAmong(inputs);
+  const events: Draft[] = [];
   for (const drafts of inputs) {
-    const added: Draft[] = [];
-    const open = new Set(events.keys());
-    for (const draft of drafts.filter(isEvent)) {
-      const at =
-        [...open].find((index) => events[index] && isSameEvent(events[index], draft)) ?? -1;
-      const same = events[at];
-      if (same) events[at] = joined(same, draft);
-      else added.push(draft);
-      open.delete(at);
+    const earlier = new Map(events.entries());
+    for (const draft of drafts.filter((one) => real.has(one))) {
+      const [at, same] = [...earlier].find(([, event]) => isSameEvent(event, draft)) ?? [
+        events.length,
+      ];
+      events[at] = same ? joined(same, draft) : draft;
+      earlier.delete(at);
     }
-    events.push(...added);
   }
-  // Covers, closing slides and remarks make no event, but what they say applies to the rest.
-  for (const extra of all.filter((draft) => !isEvent(draft))) {
-    const isAboutOne = events.length === 1 || events.some((event) => shareTitle(event, extra));
-    events = events.map((event) => {
-      if (shareTitle(event, extra)) return joined(event, extra);
-      if (events.length > 1)
-        return isAboutOne ? event : filledFrom(event, extra, PLACE_AND_TICKETS);
-      return filledFrom(
-        {
-          ...event,
-          poster: chosen(event.title, OWN_TITLE)
-            ? (event.poster ?? extra.poster)
-            : (extra.poster ?? event.poster),
-        },
-        extra,
-        [...PLACE_AND_TICKETS, "title", "start", "price_text"],
-      );
-    });
-  }
-  return events;
+  return inputs
+    .flat()
+    .filter((draft) => !real.has(draft))
+    .reduce(withExtra, events);
 }

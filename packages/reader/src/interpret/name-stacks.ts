@@ -4,7 +4,7 @@ import { trimMarks } from "../words/phrases";
 import { letterCount, wordsOf } from "../words/spans";
 import type { Passage } from "./passages";
 import { apartFromVenue } from "./title-in-text";
-import type { VenueChoice } from "./where";
+import type { VenueChoice } from "./venue";
 
 /** Words on a flyer that could be all or part of a title. */
 export interface Name {
@@ -104,5 +104,6 @@ export function stacksOf(names: Name[]): Name[][] {
     const next = isFull ? [] : (stack.at(-1)?.next ?? []).filter((name) => !stack.includes(name));
     return [stack, ...next.flatMap((name) => grow([...stack, name]))];
   };
-  return names.flatMap((name) => grow([name]));
+  const isWeekday = ({ passage }: Name) => passage.phrases.length === 0 && passage.dates.length > 0;
+  return names.flatMap((name) => grow([name])).filter((stack) => !stack.every(isWeekday));
 }

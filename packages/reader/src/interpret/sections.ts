@@ -120,7 +120,12 @@ function rowsOfColumn(anchors: Passage[], others: Passage[], layout: Layout): Pa
   const down = cuts.length
     ? Math.max(...cuts.map((cut, index) => cut - (anchors[index]?.box.y ?? 0)))
     : lone(layout !== "above");
-  const limits = [first.box.y - up, ...cuts, last.box.y + down];
+  const pitch = (last.box.y - first.box.y) / Math.max(1, cuts.length);
+  const limits = [
+    first.box.y - up,
+    ...cuts,
+    last.box.y + Math.max(down, layout === "below" ? 0.7 * pitch : 0),
+  ];
   return anchors.map((anchor, index) => [
     anchor,
     ...others.filter(

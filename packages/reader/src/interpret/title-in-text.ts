@@ -8,7 +8,7 @@ import { cuedVenues } from "../words/venue-names";
 import { fold, topicsIn } from "@city-events/core";
 import { type Choice, weigh } from "./choices";
 import type { Passage } from "./passages";
-import type { VenueChoice } from "./where";
+import type { VenueChoice } from "./venue";
 
 const WEIGHTS = {
   base: -0.5,

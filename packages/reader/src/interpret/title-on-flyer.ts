@@ -1,5 +1,5 @@
 import { fold, foldedWords, topicsIn } from "@city-events/core";
-import { likeness, placeOf } from "../boxes";
+import { likeness } from "../boxes";
 import { skeleton } from "../similarity";
 import { isAreaName } from "../words/addresses";
 import { isTitleCased, readableCase } from "../words/casing";
@@ -16,109 +16,71 @@ import { trimMarks } from "../words/phrases";
 import { letterCount, wordsOf } from "../words/spans";
 import { afterIntroduction } from "../words/title-names";
 import { type Choice, type Signals, weigh } from "./choices";
+import { bond, inkDistance, isLockedUp, LEADS_ON, PRESENTS, startsAnotherAct } from "./name-bonds";
 import { type Name, namesOn, stacksOf, stepBetween } from "./name-stacks";
 import type { Passage } from "./passages";
 import { SUPPORT } from "./title-in-text";
 import { hasDay } from "./when";
-import type { VenueChoice } from "./where";
+import type { VenueChoice } from "./venue";
 
-export const WEIGHTS = {
-  base: 0,
+const WEIGHTS = {
+  base: -0.4,
   // How much it stands out
-  largestLine: 1.3,
-  smallestLine: 1,
-  areaShare: 3.8,
-  lowOnPage: -0.5,
-  firstOfItsSize: 1.7,
-  pageShare: 0.9,
-  inRow: 0.6,
-  opensRow: 0.9,
-  sideways: -2.7,
+  largestLine: 0.2,
+  smallestLine: 1.7,
+  areaShare: 4.9,
+  lowOnPage: -0.9,
+  firstOfItsSize: 1.2,
+  pageShare: 0.5,
+  inRow: 0.5,
+  opensRow: 1.3,
+  sideways: -2.9,
   // Whether its lines belong together, and no others do
-  sizesDiffer: -4,
-  inksDiffer: -0.2,
-  linesApart: -1.4,
-  leavesLineAbove: -2.4,
-  leavesLineBelow: -2.1,
-  severalActs: -0.5,
-  lockedUp: 1.7,
-  unevenGaps: -2.5,
-  garbledLine: -1.4,
+  sizesDiffer: -2.4,
+  inksDiffer: -0.6,
+  linesApart: -1.5,
+  leavesLineAbove: -3,
+  leavesLineBelow: -2.2,
+  severalActs: -0.4,
+  lockedUp: 1.4,
+  unevenGaps: -2.8,
+  garbledLine: -1.5,
   onlyVenue: -1.7,
-  largeAndClear: -0.3,
   skipsWord: -2.1,
-  sharesLineWithDate: -1.5,
-  partOfLine: -1.7,
-  sharesLineWithDetails: -1,
+  sharesLineWithDate: -1.6,
+  partOfLine: -0.2,
+  sharesLineWithDetails: -1.2,
   manyLines: 0.9,
   // What it says
-  echoed: 1.4,
-  headliner: 1.2,
-  smallPrintLine: -1,
+  echoed: 0.7,
+  headliner: 1.1,
+  smallPrintLine: -0.5,
   eventWord: 1,
-  afterEventWord: -1.1,
-  introduced: 0.9,
-  dangling: -2,
-  support: -2.6,
-  smallPrint: -4.6,
-  chatter: -1.8,
+  afterEventWord: -0.6,
+  introduced: 1,
+  dangling: -2.5,
+  support: -2.8,
+  smallPrint: -4.5,
+  chatter: -0.8,
   sentence: -0.2,
-  venue: -2.7,
+  venue: -2.6,
   area: -3.1,
-  day: -4.1,
+  day: -4,
   oneWord: -2.3,
-  fewLetters: -2.7,
-  extraWords: -0.3,
+  fewLetters: -2.8,
+  extraWords: -0.4,
   // How well it was read
-  doubtfulOcr: -5.5,
-  unlistedWords: -1.4,
+  doubtfulOcr: -4.8,
+  unlistedWords: -1.9,
 };
 
-const LEADS_ON = /[,&+:/-]$|\b(?:and|of|the|de|del|y|en|with|vs|x|for|to|in|a|an)$/i;
-const FOLLOWS_ON = /^(?:[&+]|(?:and|of|de|del|y|vs|x|for|to|in)\b)/i;
 const SUPPORT_ACTS = /(?<=\w) (?:w\/|with special guests?\b|featuring\b|f(?:ea)?t\.).*/i;
-const PRESENTS = /\bpresent(?:s|a|an|ing)?(?: to you)?\W*$/i;
 const CREDITS = /(?:\bby|featuring|feat|ft|guests?|from|with)\W*$/i;
 
 const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
 const areaOf = ({ size, text }: Name) => size ** 2 * Math.min(20, letterCount(text));
 const isLink = ({ text }: Name) => JOINING_WORDS.has(fold(text));
 const textOf = (stack: Name[]) => stack.map(({ text }) => text).join(" ");
-
-function inkDistance({ passage: { ink: a } }: Name, { passage: { ink: b } }: Name): number {
-  return a && b ? Math.min(1, Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]) / 150) : 0;
-}
-
-/** Lines of unlike size, stretched to one width, were set as one block. */
-function isLockedUp({ box: a }: Name, { box: b }: Name): boolean {
-  const { along, gapAcross } = placeOf(b, a);
-  return (
-    likeness(a.width, b.width) > 0.72 &&
-    Math.abs(along) < 0.15 * a.width &&
-    gapAcross < 0.3 * Math.min(a.height, b.height)
-  );
-}
-
-/** From 0 to 1: how much two neighbouring lines look and read like one name. */
-function bond(upper: Name, lower: Name): number {
-  const looks =
-    Math.max(0, likeness(upper.size, lower.size) - 0.5) * 2 * (1 - 0.5 * inkDistance(upper, lower));
-  const reads =
-    LEADS_ON.test(upper.text) || FOLLOWS_ON.test(lower.text) || EVENT_WORDS.has(fold(lower.text));
-  const isOther =
-    SUPPORT.test(lower.text) || PRESENTS.test(upper.text) || !!lower.passage.dates[0]?.day;
-  return isOther
-    ? 0
-    : Math.min(1, looks + (reads ? 0.4 : 0)) * Math.min(1, 1.7 - stepBetween(upper, lower));
-}
-
-/** Lines of several words each, none leading on to the next, are a bill and not one name. */
-function startsAnotherAct(upper: Name, lower: Name): boolean {
-  const isLong = ({ text }: Name) => wordsOf(text).length > 1;
-  return (
-    isLong(upper) && isLong(lower) && !LEADS_ON.test(upper.text) && !FOLLOWS_ON.test(lower.text)
-  );
-}
 
 interface Flyer {
   names: Name[];
@@ -175,9 +137,11 @@ function signalsOf(
     unevenGaps: pairs.length > 1 && Math.max(...steps) - Math.min(...steps),
     garbledLine:
       stack.length > 1 &&
-      stack.some(({ passage: { spelled = 1, score = 1 } }) => spelled < 0.5 && score < 0.9),
+      stack.some(
+        ({ passage: { spelled = 1, score = 1 }, text: own }) =>
+          spelled < 0.5 && (score < 0.9 || own.length < 4),
+      ),
     onlyVenue: fold(text) === fold(venue?.value ?? ""),
-    largeAndClear: big === largest && stack.every(({ passage: { score = 1 } }) => score > 0.93),
     skipsWord: pairs.some(
       ([upper, lower]) =>
         upper.next[0] !== lower && JOINING_WORDS.has(fold(upper.next[0]?.text ?? "")),

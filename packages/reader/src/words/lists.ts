@@ -46,7 +46,7 @@ export const PLACE_WORDS =
 /** What follows "at" or "en" and is not a place. */
 export const NOT_PLACES =
   set(`door, the door, doors, the gate, the bar, night, least, all, once, first, last, home, work, checkout, link, the link,
-  the end, the same time, no cost, vivo, directo, linea, puerta, la puerta, bio, la bio, la noche, la tarde, la manana, punto, concierto,
+  the end, the same time, no cost, vivo, directo, sincronia, sincro, comun, efectivo, linea, puerta, la puerta, bio, la bio, la noche, la tarde, la manana, punto, concierto,
   espanol, familia, adelante, sunset, sunrise, dusk, tba, tbd, tbc, undisclosed, secret, secret location, online, virtual, zoom call, my place, your own risk`);
 
 /** The small print of flyers and posts. A line made of these is no title. */

@@ -62,7 +62,7 @@ export function isPartOfName(date: DateMention, { text, times }: Scan): boolean 
 /** Takes off stray marks at either end, and a bracket or quote with no partner. */
 export function trimMarks(text: string): string {
   let name = text.replace(EDGE_MARKS, "");
-  if (name.includes("(") !== name.includes(")")) name = name.replace(/[()]/g, "");
+  if (name.includes("(") !== name.includes(")")) name = name.replace(/ \(.*|[()]/g, "");
   if (name.split('"').length % 2 === 0 || /^"[^"]*"$/.test(name)) name = name.replaceAll('"', "");
   return name.replace(/(?<!\.\p{L})\.$/u, "").trim();
 }

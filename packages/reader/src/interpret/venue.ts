@@ -1,5 +1,5 @@
 import { knownVenueIn, matchVenue } from "../known-venues";
-import { isAreaName, isTownName } from "../words/addresses";
+import { isAreaName } from "../words/addresses";
 import { isCapitalized, isTitleCased, readableCase } from "../words/casing";
 import {
   CHATTER,
@@ -14,12 +14,12 @@ import type { Phrase } from "../words/phrases";
 import { letterCount, type Span, wordsOf } from "../words/spans";
 import { type CuedVenue, cuedVenues, withoutWhereabouts } from "../words/venue-names";
 import { likeness } from "../boxes";
-import { fold, foldedWords } from "@city-events/core";
+import { findTopic, fold, foldedWords } from "@city-events/core";
 import { type Choice, weigh } from "./choices";
 import type { Context } from "./context";
 import { hasName, isBeside, linesApart, type Passage } from "./passages";
 
-export const WEIGHTS = {
+const WEIGHTS = {
   base: -3,
   labelled: 6.5,
   afterAt: 4.4,
@@ -30,31 +30,32 @@ export const WEIGHTS = {
   known: 4.5,
   placeWord: 2.4,
   beforeAddress: 3.4,
-  nearAddress: 0.5,
-  beforeTown: 2.1,
+  nearAddress: 0.3,
+  beforeTown: 2,
   withDateOrTime: 1.3,
   lastOfDetails: 1.2,
   firstName: -2.2,
-  largest: -1.8,
+  largest: -4,
   lowercase: -0.8,
   /** Whoever capitalizes other words would capitalize a name. */
   lowercaseAmongCapitals: -3,
   eventWord: -1.5,
+  somethingOffered: -4,
   chatter: -4,
   smallPrint: -5,
   aboutTickets: -4,
   extraWords: -0.6,
-  doubtfulOcr: -6.2,
+  doubtfulOcr: -6.1,
   // Flyers hold much more that looks like a place
   printed: -0.6,
-  printedAfterAt: -0.8,
-  printedAfterEn: -3.7,
-  printedPlaceWord: 2,
-  printedBeforeAddress: -0.3,
-  printedUnderDetails: 0.6,
-  onlyPlaceWord: -3.8,
-  roomNumber: 3.5,
-  institution: -1.6,
+  printedAfterAt: -0.7,
+  printedAfterEn: -1.5,
+  printedPlaceWord: 2.3,
+  printedUnderDetails: 1,
+  printedSentence: -1.9,
+  onlyPlaceWord: -4.3,
+  roomNumber: 4.3,
+  institution: -1.5,
 };
 
 export interface VenueChoice extends Choice {
@@ -141,7 +142,6 @@ export function chooseVenue(passages: Passage[], context: Context): VenueChoice[
           printedAfterEn:
             passage.placed && cue === "at" && /^en /i.test(phrase.text.slice(span.from)),
           printedPlaceWord: passage.placed && PLACE_WORDS.has(foldedWords(name).at(-1) ?? ""),
-          printedBeforeAddress: passage.placed && beforeAddress,
           printedUnderDetails:
             passage.placed &&
             withWhen.some(
@@ -175,6 +175,14 @@ export function chooseVenue(passages: Passage[], context: Context): VenueChoice[
             /^\p{Lu}.* \p{Ll}+ .*[.]/u.test(passage.text) &&
             countIn(PLACE_WORDS, name) === 0,
           eventWord: countIn(EVENT_WORDS, name) > 0,
+          somethingOffered:
+            !cue && (/\b(?:open|cash|full) bar\b/i.test(name) || !!findTopic(name)?.category),
+          printedSentence:
+            passage.placed &&
+            !cue &&
+            wordsOf(name).length > 2 &&
+            /\p{Lu}/u.test(name) &&
+            !isTitleCased(name),
           chatter: cue === "at" && isTitleCased(name) ? 0 : shareIn(CHATTER, name),
           smallPrint: shareIn(SMALL_PRINT, name) + Number(phrase.label === "other"),
           aboutTickets:
@@ -196,44 +204,4 @@ export function chooseVenue(passages: Passage[], context: Context): VenueChoice[
       }),
     ),
   );
-}
-
-const ADDRESS_SCORES = { street: 3, town: 1, townName: -0.5 };
-
-/** A street keeps the town that is printed under it. */
-export function chooseAddress(passages: Passage[]): Choice[] {
-  const written = (passage: Passage, { from, to }: Span) =>
-    readableCase(
-      passage.text
-        .slice(from, to)
-        .replace(/ [|•·-] /, ", ")
-        .replace(/\.$/, ""),
-    ).replace(
-      /(?<=, |[a-z] )[A-Z][a-z](?= \d{5}|$)(?<!St|Rd|Dr|Ct|Pl|Ln|Av|Sq)|(?<=\d )[NS][ew]\b/g,
-      (code) => code.toUpperCase(),
-    );
-  return passages.flatMap((passage, index) => {
-    const { origin } = passage;
-    const addresses = passage.addresses.map((address) => {
-      const next = passages
-        .slice(index + 1, index + 4)
-        .find((other) => other.addresses[0]?.hasStreet === false && linesApart(passage, other) < 1);
-      const town =
-        address.hasStreet && next?.addresses[0] ? `, ${written(next, next.addresses[0])}` : "";
-      return {
-        value: written(passage, address) + town,
-        score: address.hasStreet ? ADDRESS_SCORES.street : ADDRESS_SCORES.town,
-        origin,
-      };
-    });
-    const towns = passage.phrases.filter(({ text }) => isTownName(text) && text !== passage.text);
-    return [
-      ...addresses,
-      ...towns.map(({ text }) => ({
-        value: readableCase(text),
-        score: ADDRESS_SCORES.townName,
-        origin,
-      })),
-    ];
-  });
 }
