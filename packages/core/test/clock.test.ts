@@ -24,6 +24,7 @@ test("at 01:00 on Sunday it is still Saturday night", () => {
   expect(dayFilterSpan("today", now)).toEqual(daySpan("2027-03-06"));
   expect(iso(tonightSpan(now))).toEqual(["2027-03-06T22:00:00.000Z", "2027-03-07T09:00:00.000Z"]);
   expect(formatStart(now, now)).toBe("Sat night, 1:00 AM");
+  expect(formatStart("2027-03-07T07:00:00-05:00", now)).toBe("Sun, Mar 7, 7:00 AM");
 });
 
 test.each([
@@ -101,6 +102,10 @@ test("starts and ends read as people say them", () => {
     "Tomorrow, 12:00 PM to Mon, Mar 8, 6:00 PM",
   );
   expect(say("2027-03-21T00:30:00-04:00")).toBe("Sat night, Mar 20, 12:30 AM");
+  expect(say("2027-03-09T04:00:00-05:00", "2027-03-10T04:00:00-05:00")).toBe("Tue, Mar 9");
+  expect(say("2027-03-13T04:00:00-05:00", "2027-03-15T04:00:00-04:00")).toBe(
+    "Sat, Mar 13 to Sun, Mar 14",
+  );
   expect(say("2028-01-01T19:00:00-05:00")).toBe("Sat, Jan 1, 2028, 7:00 PM");
 });
 

@@ -15,26 +15,49 @@ function datePattern(day: string, today: string): string {
   return withinHalfAYear ? "MMM d" : "MMM d, yyyy";
 }
 
+const formatDate = (day: string, today: string) =>
+  format(parseISO(day), `EEE, ${datePattern(day, today)}`);
+
 /** "Today", "Tomorrow" or "Sat, Jan 9", with the year when it is far off. */
 export function formatDay(day: string, now: Instant): string {
   const today = cityDay(now);
   if (day === today) return "Today";
-  if (day === addDays(today, 1)) return "Tomorrow";
-  return format(parseISO(day), `EEE, ${datePattern(day, today)}`);
+  return day === addDays(today, 1) ? "Tomorrow" : formatDate(day, today);
 }
+
+const isSmallHours = (instant: Instant) => cityHour(instant) < DAY_STARTS_AT_HOUR;
+
+/** At 03:00, "Tomorrow, 7:00 AM" would hide that it is four hours away, so the date is given. */
+const formatDayOf = (day: string, now: Instant) =>
+  isSmallHours(now) ? formatDate(day, cityDay(now)) : formatDay(day, now);
 
 /** "Sat, Jan 9, 7:00 PM". The small hours belong to the night before: "Sat night, 1:00 AM". */
 export function formatStart(instant: Instant, now: Instant): string {
   const [day, today] = [cityDay(instant), cityDay(now)];
   const time = formatTime(instant);
-  if (cityHour(instant) >= DAY_STARTS_AT_HOUR) return `${formatDay(day, now)}, ${time}`;
+  if (!isSmallHours(instant)) return `${formatDayOf(day, now)}, ${time}`;
   const thisWeek = day >= today && day < addDays(today, 7);
   const pattern = thisWeek ? "EEE 'night'" : `EEE 'night', ${datePattern(day, today)}`;
   return `${format(parseISO(day), pattern)}, ${time}`;
 }
 
+/** An event that is given only dates fills whole city days, and has no time worth printing. */
+function wholeDays({ starts_at, ends_at }: Timed): [first: string, last: string] | null {
+  const filled =
+    ends_at !== null &&
+    [starts_at, ends_at].every((instant) => cityHour(instant) === DAY_STARTS_AT_HOUR);
+  return filled ? [cityDay(starts_at), addDays(cityDay(ends_at), -1)] : null;
+}
+
+export function formatEventStart(event: Timed, now: Instant): string {
+  return wholeDays(event) ? formatStartAndEnd(event, now) : formatStart(event.starts_at, now);
+}
+
 /** The start and, where it is known, the end. */
-export function formatStartAndEnd({ starts_at, ends_at }: Timed, now: Instant): string {
+export function formatStartAndEnd(event: Timed, now: Instant): string {
+  const days = wholeDays(event);
+  if (days) return [...new Set(days)].map((day) => formatDayOf(day, now)).join(" to ");
+  const { starts_at, ends_at } = event;
   const start = formatStart(starts_at, now);
   if (ends_at === null) return start;
   const sameNight = millis(ends_at) - millis(starts_at) < DAY;
