@@ -10,6 +10,10 @@ const installingFromGit = "_PACOTE_NO_PREPARE_" in process.env;
 if (packing || installingFromGit) {
   const { build } = await import("esbuild");
   const { default: manifest } = await import("../package.json", { with: { type: "json" } });
+  // The lock file is not packed, so a range would give operators versions that were never tested.
+  const [loose] =
+    Object.entries(manifest.dependencies).find(([, version]) => !/^\d/.test(version)) ?? [];
+  if (loose) throw new Error(`Give ${loose} an exact version in the root's dependencies.`);
   const outdir = join(root, "apps/server/dist/bin");
   rmSync(outdir, { recursive: true, force: true });
   const { metafile } = await build({

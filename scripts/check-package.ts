@@ -9,7 +9,10 @@ import { ok } from "../apps/server/test/support/client";
 import { ROOT, runCommand, scratchFolder, serve, until } from "../apps/server/test/support/process";
 
 const npm = (cwd: string, ...args: string[]) =>
-  execFileSync("npm", args, { cwd, stdio: ["ignore", "ignore", "inherit"] });
+  execFileSync("npm", [...args, "--loglevel=error"], {
+    cwd,
+    stdio: ["ignore", "ignore", "inherit"],
+  });
 
 const flyer = await sharp({
   text: {
