@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { tv } from "tailwind-variants";
+import { initialsOf } from "@/lib/initials";
 import { Text } from "./text";
 
 const avatar = tv({
@@ -12,15 +13,6 @@ const avatar = tv({
     },
   },
 });
-
-function initialsOf(name: string): string {
-  const words = name.split(/[\s._-]+/).filter(Boolean);
-  const ends = words.length > 1 ? [words[0], words.at(-1)] : words;
-  return ends
-    .map((word = "") => [...word][0])
-    .join("")
-    .toUpperCase();
-}
 
 interface AvatarProps {
   name: string;

@@ -30,7 +30,7 @@ const HEADER_FROM_SCROLL = 180;
 /** The poster, the name and the action row, under a header that appears on scroll. */
 export function DetailFrame({ card, lead, summary, actions, footer, children }: DetailFrameProps) {
   const [scrolled, setScrolled] = useState(false);
-  const isTall = card.type === "event" && card.poster_url;
+  const isTall = card.type === "event" && !!card.poster_url;
   return (
     <Screen footer={footer}>
       <ScrollView
@@ -39,7 +39,11 @@ export function DetailFrame({ card, lead, summary, actions, footer, children }: 
           setScrolled(nativeEvent.contentOffset.y > HEADER_FROM_SCROLL)
         }
       >
-        <CardPoster card={card} whole className={`rounded-none ${isTall ? "h-88" : "h-60"}`} />
+        <CardPoster
+          card={card}
+          whole={isTall}
+          className={`rounded-none ${isTall ? "h-88" : "h-60"}`}
+        />
         <View className="gap-5 px-4 pt-4">
           <View className="gap-1.5">
             <View className="flex-row flex-wrap items-center gap-1.5">

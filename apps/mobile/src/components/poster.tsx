@@ -19,13 +19,16 @@ interface PosterProps {
 }
 
 const FILL = { position: "absolute", width: "100%", height: "100%" } as const;
+/** Enlarged, since a blur fades out at its edges. */
+const BACKDROP = { ...FILL, transform: [{ scale: 1.6 }] };
 
 export function Poster({ url, seed, isPrivate, whole, className }: PosterProps) {
   const [broken, setBroken] = useState<string>();
   const source = url && url !== broken ? imageSource(url, { isPrivate }) : null;
   return (
     <View aria-hidden className={twMerge("overflow-hidden rounded-2xl bg-default", className)}>
-      {source && whole && <Image source={source} alt="" blurRadius={40} style={FILL} />}
+      {source && whole && <Image source={source} alt="" blurRadius={30} style={BACKDROP} />}
+      {source && whole && <View className="absolute inset-0 bg-black/35" />}
       {source ? (
         <Image
           source={source}

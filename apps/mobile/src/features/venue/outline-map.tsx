@@ -7,23 +7,28 @@ const POINTS_PER_KM = 26;
 const KM_PER_DEGREE = 111.2;
 const RINGS_KM = [1, 2, 3, 4, 5, 6];
 const LABEL = { width: 110, height: 18 };
+const PIN = { top: -36, bottom: 12 };
 const REACH = { x: 125, y: 70 };
 
-/** The neighborhoods around a point, in points from the centre, less those that would collide. */
+/** The neighborhoods around a point, in points from the centre. Of two that collide, the nearer. */
 function surroundings(point: Point) {
   const scale = KM_PER_DEGREE * POINTS_PER_KM;
-  const placed = [{ name: "", x: 0, y: -12 }];
-  for (const { name, lat, lng } of NEIGHBORHOODS) {
-    const x = (lng - point.lng) * scale * Math.cos((point.lat * Math.PI) / 180);
-    const y = (point.lat - lat) * scale;
+  const labels = NEIGHBORHOODS.map(({ name, lat, lng }) => ({
+    name,
+    x: (lng - point.lng) * scale * Math.cos((point.lat * Math.PI) / 180),
+    y: (point.lat - lat) * scale,
+  })).sort((a, b) => Math.hypot(a.x, a.y) - Math.hypot(b.x, b.y));
+
+  const placed: typeof labels = [];
+  for (const { name, x, y: trueY } of labels) {
+    const isUnderPin = Math.abs(x) < LABEL.width / 2 && trueY > PIN.top && trueY < PIN.bottom;
+    const y = isUnderPin ? PIN.bottom : trueY;
     const collides = placed.some(
-      (other) =>
-        Math.abs(other.x - x) < (other.name ? LABEL.width : LABEL.width / 2) &&
-        Math.abs(other.y - y) < LABEL.height * (other.name ? 1 : 1.5),
+      (other) => Math.abs(other.x - x) < LABEL.width && Math.abs(other.y - y) < LABEL.height,
     );
     if (!collides && Math.abs(x) < REACH.x && Math.abs(y) < REACH.y) placed.push({ name, x, y });
   }
-  return placed.slice(1);
+  return placed;
 }
 
 /** Where there are no map tiles: the pin among the neighborhoods near it, north up, to scale. */
