@@ -111,6 +111,11 @@ describe("words", () => {
     expect((await search({ q: "trivia tomorrow" })).left_out).toEqual(["tomorrow"]);
   });
 
+  test("chatter alone lists what is coming up, and a lone letter finds names", async () => {
+    expect(await names("things to do")).toEqual(await names(""));
+    expect(await names("j")).toEqual(["Jazz Trio", "Sunday Jazz Brunch"]);
+  });
+
   test("marks are the matched words of the page", async () => {
     expect((await search({ q: "trivai pelic" })).marks).toEqual(["trivia", "pelicans"]);
   });

@@ -39,6 +39,8 @@ export class Catalog {
   readonly lexicon = new Lexicon();
   readonly items: (IndexedItem | undefined)[] = [];
   columns = new Columns(256);
+  /** Grows with every change. */
+  version = 0;
   private readonly slots = new Map<string, number>();
   private readonly hosts = new Map<string, Host>();
   private readonly hosted = new Set<IndexedEvent>();
@@ -74,6 +76,7 @@ export class Catalog {
       this.hosts.delete(id);
       this.seriesNumbers.giveBack(this.columns.series[slot]!);
     }
+    this.version++;
     this.slots.delete(id);
     this.items[slot] = undefined;
     this.columns.audience[slot] = Audience.nobody;
@@ -139,6 +142,7 @@ export class Catalog {
     this.columns.write(slot, item, series);
     this.items[slot] = item;
     this.slots.set(item.id, slot);
+    this.version++;
     return slot;
   }
 

@@ -82,16 +82,16 @@ export function cardOfEvent(event: IndexedEvent, tastes: TasteProfile): EventCar
     venue_name: venue.name,
     neighborhood_id: venue.neighborhood_id,
   };
-  return eventCard(row, tastes);
+  return eventCard(row, tastes, traitsOfItem(event));
 }
 
 export function cardOf(item: IndexedItem, tastes: TasteProfile): EventCard | VenueCard {
   return item.type === "event" ? cardOfEvent(item, tastes) : venueCard(item, tastes);
 }
 
-const knownTraits = new WeakMap<IndexedItem, Traits>();
+const knownTraits = new LRUCache<IndexedItem, Traits>({ max: 12_000 });
 
-/** Worked out once for each item. A changed item is a new object. */
+/** Kept for the items in demand. A changed item is a new object. */
 export function traitsOfItem(item: IndexedItem): Traits {
   let traits = knownTraits.get(item);
   if (!traits) {

@@ -21,32 +21,31 @@ export const initialsTerm = (letters: string) => `.${letters}`;
 /** A lone letter would be the prefix of thousands of words, so it has a term of its own. */
 export const firstLetterTerm = (letter: string) => `^${letter}`;
 
-function conceptsAt(words: string[], from: number, field: Field): string[] {
-  const concepts = [];
-  let saying = "";
-  for (const word of words.slice(from, from + MOST_WORDS_IN_A_SAYING)) {
-    saying += word;
-    if (field === Field.topic || !AMBIGUOUS.has(saying)) concepts.push(...conceptsFor(saying));
-  }
-  return concepts;
-}
-
 const termsOf = (text: string, field: Field) => termsOfWords(foldedWords(text), field);
 
+/** Each word, its plain spellings, and the concepts of the sayings that start at it. */
 function termsOfWords(words: string[], field: Field): PlacedTerm[] {
-  return words.flatMap((word, position) =>
-    [word, ...plainSpellings(word), ...conceptsAt(words, position, field)].map(
-      (term) => [term, placeOf(field, position)] as const,
-    ),
-  );
+  const terms: PlacedTerm[] = [];
+  words.forEach((word, position) => {
+    const place = placeOf(field, position);
+    terms.push([word, place]);
+    for (const spelling of plainSpellings(word)) terms.push([spelling, place]);
+    let saying = "";
+    for (const next of words.slice(position, position + MOST_WORDS_IN_A_SAYING)) {
+      saying += next;
+      if (field !== Field.topic && AMBIGUOUS.has(saying)) continue;
+      for (const concept of conceptsFor(saying)) terms.push([concept, place]);
+    }
+  });
+  return terms;
 }
 
 const recent = new LRUCache<string, PlacedTerm[]>({ max: 4000 });
 
 /** For the texts that many items share. */
 function sharedTermsOf(text: string, field: Field): PlacedTerm[] {
-  const terms = recent.get(field + text) ?? termsOf(text, field);
-  recent.set(field + text, terms);
+  let terms = recent.get(field + text);
+  if (!terms) recent.set(field + text, (terms = termsOf(text, field)));
   return terms;
 }
 
@@ -111,7 +110,9 @@ export function eventTerms(event: IndexedEvent): PlacedTerm[] {
   if (event.category !== "other") topics.push(categoryLabel(event.category));
   if (/^(?:free|gratis|no cover)\b/i.test(event.price_text ?? "")) topics.push("free");
   // A tag often repeats the category.
-  const onceEach = new Map(topics.flatMap((topic) => sharedTermsOf(topic, Field.topic)));
+  const onceEach = new Map<string, number>();
+  for (const topic of topics)
+    for (const [term, place] of sharedTermsOf(topic, Field.topic)) onceEach.set(term, place);
   return [...nameTerms(event.title), ...onceEach];
 }
 

@@ -38,36 +38,38 @@ export class Search {
   }
 
   run(): Finding {
-    const { catalog, who } = this;
-    const strict = this.understand({ lenient: false });
-    const asTyped = this.attempt(strict.plan, strict.readings);
-    if (asTyped) return asTyped;
-
-    const { plan, readings } = this.understand({ lenient: true });
-    const forgiven = this.attempt(plan, readings);
-    if (forgiven) return forgiven;
-
-    // Near matches go back to the strict readings, so as not to pile one guess on another.
-    const parts = partsThatMatch(catalog, strict.readings, strict.plan.required, who);
-    const hasMoreToSay =
-      strict.plan.phrases.length > 0 || !(strict.plan.required & ~strict.plan.filler);
-    if (parts.length === 0 && hasMoreToSay && this.onlyWeakWords(strict.plan)) parts.push(0);
-    let first: Finding | undefined;
-    for (const part of parts) {
-      const near = this.attempt(
-        withoutWords(strict.plan, strict.plan.required & ~part),
-        strict.readings,
-      );
-      if (near?.total) return near;
-      first ??= near;
-    }
+    const { plan, readings } = this.understand({ lenient: false });
     return (
-      first ?? this.find(strict.plan, strict.readings, this.match(strict.plan, strict.readings))
+      this.attempt(plan, readings) ??
+      this.withoutChatter(plan, readings) ??
+      this.withTyposAnywhere() ??
+      this.nearMatches(plan, readings) ??
+      this.find(plan, readings, this.match(plan, readings))
     );
   }
 
-  private onlyWeakWords({ required, words }: Plan): boolean {
-    return !(required & wordsWhere(words, (text) => !FILLER.has(text) && !KINDS.has(text)));
+  /** "things to do" names nothing, so it asks for everything. So does "dinner in brickell". */
+  private withoutChatter(plan: Plan, readings: Reading[][]): Finding | undefined {
+    const kinds = plan.phrases.length > 0 ? wordsWhere(this.words, (text) => KINDS.has(text)) : 0;
+    if (plan.required & ~plan.filler & ~kinds) return undefined;
+    return this.attempt(withoutWords(plan, plan.required), readings);
+  }
+
+  /** A slip may happen to be another word of the catalog. */
+  private withTyposAnywhere(): Finding | undefined {
+    const { plan, readings } = this.understand({ lenient: true });
+    return this.attempt(plan, readings);
+  }
+
+  /** It takes the strict readings, so as not to pile one guess on another. */
+  private nearMatches(plan: Plan, readings: Reading[][]): Finding | undefined {
+    let first: Finding | undefined;
+    for (const part of partsThatMatch(this.catalog, readings, plan.required, this.who)) {
+      const near = this.attempt(withoutWords(plan, plan.required & ~part), readings);
+      if (near?.total) return near;
+      first ??= near;
+    }
+    return first;
   }
 
   private understand({ lenient }: { lenient: boolean }) {
