@@ -107,8 +107,18 @@ function indexOf(venues: KnownVenue[]) {
   return index;
 }
 
-function nameScore({ keys, shortKeys: knownShort }: Entry, key: string, short: string[]): number {
-  const spelled = Math.max(...keys.map((known) => closeness(known, key)));
+function nameScore(
+  { keys, shortKeys: knownShort }: Entry,
+  key: string,
+  short: string[],
+  needed: number,
+): number {
+  let spelled = 0;
+  for (const known of keys) {
+    const couldReach =
+      Math.min(known.length, key.length) >= needed * Math.max(known.length, key.length);
+    if (couldReach) spelled = Math.max(spelled, closeness(known, key));
+  }
   // "Marea" may be Café Marea, but "Marea Hotel" is another place.
   const isShortForm = knownShort.includes(key) || short.some((own) => keys.includes(own));
   return isShortForm ? Math.max(spelled, SHORT_FORM) : spelled;
@@ -131,9 +141,10 @@ export function matchVenue(
   const matches = indexOf(venues).entries.flatMap((entry): (VenueMatch & { rank: number })[] => {
     const isHere = sameStreet(entry.street, street);
     if (!key) return isHere ? [{ venue: entry.venue, score: 0.8, by: "address", rank: 0 }] : [];
-    const score = nameScore(entry, key, short);
+
     const isElsewhere = !isHere && !!street && !!entry.street;
     const needed = isHere ? LIKE_NAME : isElsewhere ? 0.95 : SAME_NAME;
+    const score = nameScore(entry, key, short, needed);
     return score >= needed
       ? [{ venue: entry.venue, score, by: "name", rank: score + (isHere ? 0.1 : 0) }]
       : [];

@@ -6,6 +6,7 @@ import type { Context } from "./context";
 import { type Draft, draftFrom, filledFrom } from "./drafts";
 import { hasName, type Passage } from "./passages";
 import { sectionsOf } from "./sections";
+import { chooseWhen } from "./when";
 
 /** A calendar that is shared part-way through began no longer ago than this. */
 const CALENDAR_DAYS = 45;
@@ -55,15 +56,7 @@ function eventsOfDay(passages: Passage[], context: Context, inLineUp: boolean): 
 /** Rows that have passed belong with those still to come, not to next year. */
 function contextOfRows(rows: Passage[][], context: Context): Context {
   const isUnderWay = rows
-    .map(
-      (row) =>
-        chosen(
-          draftFrom(
-            row.filter(({ dates }) => dates.length > 0),
-            context,
-          ).date,
-        )?.value,
-    )
+    .map((row) => chosen(chooseWhen(row, context).date)?.value)
     .some((date) => date && daysBetween(context.today, date) <= CALENDAR_DAYS);
   const allHaveMonths = rows.every((row) =>
     row.some(({ dates }) => dates.some(({ day, month = context.month }) => day && month)),

@@ -116,6 +116,7 @@ function startChoices(passages: Passage[]): Choice[] {
   const dated = passages.filter(({ dates }) => dates.length > 0);
   const mentions = passages.flatMap((passage) => passage.times.map((time) => ({ passage, time })));
   const starts = mentions.filter(({ time }) => time.role !== "end");
+  const hasDoors = starts.some(({ time }) => time.role === "doors");
   const closing = mentions.find(({ time }) => time.role === "end")?.time.start;
   const orderOf = (time: TimeMention) =>
     starts
@@ -133,7 +134,7 @@ function startChoices(passages: Passage[]): Choice[] {
       aside: time.role === "aside",
       range: !!time.end,
       withDate: passage.dates.length > 0 || isBeside(passage, dated),
-      halfGuessed: !!otherStart && time.role === "plain",
+      halfGuessed: !!otherStart && time.role === "plain" && !hasDoors,
       smallHours: start > "00:00" && start < "06:00",
       laterMention: Math.min(orderOf(time), 2),
       doubtfulOcr: ocrDoubt(passage),

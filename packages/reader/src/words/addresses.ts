@@ -34,7 +34,7 @@ const TOWN = anyOf([...CITY.towns.map(plain), ...OTHER_CITIES]);
 const NAME_WORD = String.raw`(?!(?:${MONTH}|${WEEKDAY}|[ap]m|at|the|to|on|in|for|and|years?|of)\b)(?:[a-z][a-z'.]{0,20}|\d{1,3}(?:st|nd|rd|th)?)`;
 const STREET = firstOf([
   String.raw`(?:${COMPASS} ?)?(?:${NAME_WORD} ){1,3}?(?<!\d (?=(?:st|rd)\b)(?<![nsew]\.? \d+ ))${STREET_TYPE}\b\.?(?: ${COMPASS}(?= ?(?:$|,)))?`,
-  String.raw`[ns][ew] ?\d{1,3}(?:st|nd|rd|th)?(?: ?${STREET_TYPE})?\b`,
+  String.raw`[ns][ew] ?\d{1,3}(?:st|nd|rd|th)?(?: ?${STREET_TYPE}| [a-z\d]{1,2}(?=,))?\b`,
   String.raw`${COMPASS} [a-z]{3,15}$`,
   String.raw`calle (?:ocho|\d{1,3})\b|broadway\b`,
 ]);

@@ -88,7 +88,7 @@ const RULES: Rule[] = [
   { form: "named", expression: pattern`${AFTER_WEEKDAY}${DAYS_FIRST}${THEN_MONTH}` },
   {
     form: "named",
-    expression: pattern`(?<!\b${MONTH}\.? ?)${DAYS_FIRST}(?:(?<=[a-z])(?! ${MONTH}\.? ${DAY}${NOT_A_CLOCK}${NOT_A_TIME_RANGE})|(?= de | of | ${MONTH},? \d\d? ?- ?\d\d? ?[ap]m))${THEN_MONTH}`,
+    expression: pattern`(?<!\b${MONTH}\.? ?)${DAYS_FIRST}(?:(?<=[a-z])(?! ${MONTH}\.? ${DAY}${NOT_A_CLOCK}${NOT_A_TIME_RANGE})|(?= de | of | ${MONTH},? \d\d? ?(?:-|to|till?) ?(?:\d\d?(?:[:.]\d\d| ?[ap]m)|late)))${THEN_MONTH}`,
   },
   {
     form: "named",

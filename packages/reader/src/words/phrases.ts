@@ -32,7 +32,7 @@ const PIN = /(?:📍|📌|🏠|🏛|🗺) ?:? ?$/u;
 const SEPARATOR =
   /¦+|[|•·▪●◆►»→;\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}]+| [-/~*]{1,3} |\/\/|\.{2,}|(?<=[!?]) |(?<=[\p{L})]{3}\.)(?<!\b(?:vol|feat|mrs|bros|pres|ave|dept)\.) |(?= (?:where|when|venue|location|lugar|fecha):)/giu;
 const LEADS_TO_MENTION = anyOf(
-  list(`at, on, from, for, is, only, just, this, starting, starts, by, @, in, to, until, and, every, the, el, a las?, desde(?: las?)?,
+  list(`at, on, from, for, is, only, just, this, starting, starts, by, @, in, to, until, and, every, the, el, al?, a las?, desde(?: las?)?,
     de, del, este, en, por, y, a partir de(?: las?)?`),
 );
 const BEFORE_MENTION = pattern`(?:(?:^|[ ,]+)${LEADS_TO_MENTION}){1,3}$`;

@@ -36,7 +36,7 @@ const UNTIL = String.raw`(?:-+|~|>|→|to|'?till?'?|until|thru|a(?: las?)?|hasta
 const OPEN_END = String.raw`(?:late|close|closing|sunrise|sunset|dawn|tarde|amanecer|cierre|\?+)`;
 const TIME = pattern`(?<![\d$#]|\d[:.,])(?:(?<![a-z])|(?=\d))(?<start>${CLOCK})(?: ?${UNTIL} ?(?:(?<end>${CLOCK})|(?<open>${OPEN_END})))?(?: ?\(?[ecmp][sd]?t\b\)?)?`;
 
-const DOORS = String.raw`(?:doors?|puertas?|gates?|apertura|check-? ?in|registration|sign-? ?ups?|seating)`;
+const DOORS = String.raw`(?:doors?|puertas?|gates?|apertura|check-? ?in|registration|boarding|sign-? ?ups?|seating)`;
 const SHOW = String.raw`(?:show ?(?:time)?|music|bands?|starts?|starting|begins?|kick ?-?off|concert|concierto|performance|screening|curtain|funcion|empieza|comienza|inicio|arranca)`;
 const LINK = String.raw`(?: (?:opens?|abren?|starts?|begins?|de puertas))?[ :@.-]{0,3}(?:(?:at|a las?|from|@) ?)?`;
 const ROLE_BEFORE = pattern`\b(?:(?<doors>${DOORS})|(?<show>${SHOW}))${LINK}$`;
@@ -82,7 +82,11 @@ function isTime(match: RegExpExecArray, before: string, after: string): boolean 
   if (isWord(start) && !end && !open) {
     // Midnight Society is a band.
     const setApart =
-      cued || END_BEFORE.test(before) || ASIDE_BEFORE.test(before) || !/[a-z] ?$/.test(before);
+      cued ||
+      /\bal? $/.test(before) ||
+      END_BEFORE.test(before) ||
+      ASIDE_BEFORE.test(before) ||
+      !/[a-z] ?$/.test(before);
     return setApart && !NAMED_AFTER.test(after);
   }
   if (isMarked(start) || (end && isMarked(end))) return true;
