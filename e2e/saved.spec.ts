@@ -162,3 +162,28 @@ test("an event that has ended stays in Saved, with a label", async ({ page, sign
   await page.goto("/saved");
   await expect(cards(page)).toHaveText([/Wed, Feb 24, 8:00 PM.*Last Week's Set.*Ended/]);
 });
+
+test("a long list keeps its place on return from an event", async ({
+  page,
+  signIn,
+  newAccount,
+  seed,
+}) => {
+  const [account, venue] = [await newAccount(), await seed.venue()];
+  for (let n = 40; n > 0; n--) {
+    const event = await seed.event({
+      title: `Set ${n}`,
+      venue_id: venue.id,
+      starts_at: "2027-04-01T20:00:00",
+    });
+    await account.call("POST", "/favorites", { target_type: "event", target_id: event.id });
+  }
+  await signIn(page, account);
+  await openTab(page, "Saved");
+  await page.getByRole("link", { name: /^Set 1,/ }).hover();
+  await page.mouse.wheel(0, 2200);
+  const twentieth = page.getByRole("link", { name: /^Set 20,/ });
+  await twentieth.click();
+  await button(page, "Back").click();
+  await expect(twentieth).toBeInViewport();
+});

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { ResultCard } from "./cards";
 import { ListEnd } from "./screen";
+import { useListPlace } from "./use-list-place";
 
 interface CardListProps {
   cards: Card[];
@@ -18,8 +19,11 @@ interface CardListProps {
 
 /** Any number of cards, with pull to refresh. */
 export function CardList({ cards, header, footer, empty, tab, ...pull }: CardListProps) {
+  const { isCovered, listProps } = useListPlace<Card>();
+  if (isCovered) return null;
   return (
     <FlashList
+      {...listProps}
       data={cards}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (

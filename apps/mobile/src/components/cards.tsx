@@ -1,4 +1,4 @@
-import { formatStart, type Card } from "@city-events/core";
+import { formatEventStart, type Card } from "@city-events/core";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { dotted, nameOf, standingOf } from "@/lib/card-facts";
@@ -13,7 +13,7 @@ import { Touch } from "./touch";
 function linesOf(card: Card) {
   const [lead, place] =
     card.type === "event"
-      ? [formatStart(card.starts_at, now()), dotted(card.venue.name, card.venue.neighborhood)]
+      ? [formatEventStart(card, now()), dotted(card.venue.name, card.venue.neighborhood)]
       : ["Venue", dotted(card.neighborhood, card.address)];
   return { lead, name: nameOf(card), place };
 }

@@ -28,7 +28,7 @@ export function Poster({ url, seed, isPrivate, whole, className }: PosterProps) 
   return (
     <View aria-hidden className={twMerge("overflow-hidden rounded-2xl bg-default", className)}>
       {source && whole && <Image source={source} alt="" blurRadius={30} style={BACKDROP} />}
-      {source && whole && <View className="absolute inset-0 bg-black/35" />}
+      {source && whole && <View className="absolute inset-0 bg-black/65" />}
       {source ? (
         <Image
           source={source}

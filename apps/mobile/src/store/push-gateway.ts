@@ -1,4 +1,4 @@
-import { formatStart, type Invite } from "@city-events/core";
+import { formatEventStart, type Invite } from "@city-events/core";
 import { reaction } from "mobx";
 import { AppState, Platform } from "react-native";
 import { api } from "@/api";
@@ -46,7 +46,7 @@ function noticeOf(first: Invite, count: number) {
   const { from, event } = first;
   return {
     title: `${from.display_name} invited you`,
-    body: `${event.title}, ${formatStart(event.starts_at, now())}`,
+    body: `${event.title}, ${formatEventStart(event, now())}`,
     href: hrefOf(event),
   };
 }

@@ -57,10 +57,15 @@ function useDetours(stage: Stage) {
 
 /** Every route needs a session, except Welcome and the sign-in link. */
 export const GuardedStack = observer(function GuardedStack() {
+  return <ThemedStack stage={currentStage()} />;
+});
+
+// Not an observer: inside one, an effect event keeps the values of its first render.
+function ThemedStack({ stage }: { stage: Stage }) {
   const isDark = useUniwind().theme === "dark";
   const background = useThemeColor("background");
   const base = isDark ? DarkTheme : DefaultTheme;
-  useDetours(currentStage());
+  useDetours(stage);
   // What shows between two screens as they slide.
   useEffect(() => void setBackgroundColorAsync(background), [background]);
 
@@ -73,4 +78,4 @@ export const GuardedStack = observer(function GuardedStack() {
       />
     </ThemeProvider>
   );
-});
+}
