@@ -26,7 +26,7 @@ const LISTED_IMPORTS = 100;
 
 /** A whole batch travels as one parameter, which is far quicker than one for each value. */
 const json = (value: unknown) => sql`${JSON.stringify(value)}::text::jsonb`;
-export const idList = (ids: string[]) => sql`${`{${ids.join(",")}}`}::text::uuid[]`;
+export const idList = (ids: string[]) => sql`${sql.param(ids)}::uuid[]`;
 const each = (columns: string[], write: (column: string) => string) =>
   sql.raw(columns.map(write).join(", "));
 
@@ -81,7 +81,11 @@ export async function venuesVersion(db: Db): Promise<string> {
   return only(await rowsOf<{ version: string }>(db, query)).version;
 }
 
-/** By each row's id: the event that was imported under it, else one just like it. */
+/**
+ * By each row's id: the event that was imported under it, else one just like it. A table that is
+ * filling has no statistics, and plain equality then reads every event that starts at the same time.
+ * Only the index on venue and start can serve the range.
+ */
 export async function findEvents(
   db: Db,
   rows: { id: string; venue_id: string; starts_at: Date; dedupe_key: string }[],
@@ -99,8 +103,11 @@ export async function findEvents(
       cross join lateral (
         select * from events item where item.id = row.id
         union all
-        select * from events item where item.venue_id = row.venue_id and item.starts_at = row.starts_at
-          and item.dedupe_key = row.dedupe_key and ${IS_PUBLIC}
+        select * from (
+          select * from events item
+          where (item.venue_id, item.starts_at) between (row.venue_id, row.starts_at) and (row.venue_id, row.starts_at)
+          offset 0) item
+        where item.dedupe_key = row.dedupe_key and ${IS_PUBLIC}
         limit 1) item`,
   );
   return new Map(found.map((row) => [row.wanted, known(row)]));
@@ -128,11 +135,18 @@ async function addItems(tx: Db, kind: ImportKind, rows: Details[], now: Date) {
   const value = (column: string) =>
     ["tags", "aliases"].includes(column) ? `coalesce(${column}, '{}')` : column;
   const table = sql.raw(kind);
-  await tx.execute(sql`insert into ${table} (id, status, created_at, ${each(columns, (column) => column)})
+  const { rows: written } = await tx.execute<{
+    id: string;
+    is_back: boolean;
+  }>(sql`insert into ${table} (id, status, created_at, ${each(columns, (column) => column)})
     select id, 'live', ${now.toISOString()}::timestamptz, ${each(columns, value)}
     from jsonb_populate_recordset(null::${table}, ${json(rows)})
     on conflict (id) do update set status = 'live', ${each(columns, (column) => `${column} = excluded.${column}`)}
-      ${kind === "events" ? sql`, ticket_link_status = 'none'` : sql``}`);
+      ${kind === "events" ? sql`, ticket_link_status = 'none'` : sql``}
+    returning id, xmax <> 0 as is_back`);
+  const back = written.filter(({ is_back }) => is_back).map(({ id }) => id);
+  if (back.length > 0)
+    await tx.execute(sql`delete from imported_items where item_id = any(${idList(back)})`);
 }
 
 /** `identity` holds the columns of a new item that no later import changes. */
@@ -149,9 +163,6 @@ export async function writeChanges(
       kind,
       added.map(({ id, identity, after }) => ({ id, ...identity, ...after })),
       now,
-    );
-    await tx.execute(
-      sql`delete from imported_items where item_id = any(${idList(added.map(({ id }) => id))})`,
     );
   }
   await updateItems(
