@@ -100,7 +100,11 @@ const launchedBy = (share) =>
 const shareNow = (share) => act(async () => void native.emit("onChange", share));
 const signIn = (profile = ANA) => act(() => session.begin({ token: "t", profile }));
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
-const seeDraft = () => screen.findByDisplayValue("Cumbia Club");
+
+async function seeDraft() {
+  await pass(0);
+  await screen.findByDisplayValue("Cumbia Club");
+}
 
 async function restart(app) {
   app.unmount();
@@ -168,6 +172,24 @@ test("Android's redelivery makes no second job, before or after the share is sav
   expect(create).toHaveBeenCalledTimes(1);
 
   await act(async () => toast.mock.lastCall[0].action.onPress());
+  await seeDraft();
+  expect(create).toHaveBeenCalledTimes(2);
+});
+
+test("a redelivery is known after later shares, and a new image at an old address is not one", async () => {
+  const [first, second] = ["100", "200"].map((fileSize) => ({
+    files: [{ ...photo(1), fileSize }],
+  }));
+  await signIn();
+  launchedBy(first);
+  const app = launch();
+  await seeDraft();
+  await shareNow(second);
+  await pass(100);
+  expect(create).toHaveBeenCalledTimes(2);
+
+  launchedBy(first);
+  await restart(app);
   await seeDraft();
   expect(create).toHaveBeenCalledTimes(2);
 });

@@ -8,7 +8,7 @@ import { NOTHING_SHARED, type SharedContent } from "@/lib/shared-content";
 interface NativeShare {
   text?: string | null;
   weburls?: { url: string }[];
-  files?: { path?: string; contentUri?: string; mimeType?: string }[];
+  files?: { path?: string; contentUri?: string; mimeType?: string; fileSize?: string | number }[];
 }
 
 /** iOS sends no event for an empty share, so silence for this long means one. */
@@ -32,7 +32,8 @@ function contentOf(value: string | NativeShare): SharedContent {
     mimeType?.startsWith("image/") ? (contentUri ?? path ?? []) : [],
   );
   const texts = [share.text, takeCaption(), ...(share.weburls ?? []).map(({ url }) => url)];
-  return { images, text: [...new Set(texts)].join("\n").trim() };
+  const sizes = share.files?.map(({ fileSize }) => fileSize).join();
+  return { images, sizes, text: [...new Set(texts)].join("\n").trim() };
 }
 
 /** Reports each share from the system's sheet, the one that launched the app included. */

@@ -2,6 +2,8 @@
 export interface SharedContent {
   images: string[];
   text: string;
+  /** Tells shares apart when an app hands every image over at one address. */
+  sizes?: string;
 }
 
 export const NOTHING_SHARED: SharedContent = { images: [], text: "" };

@@ -10,6 +10,11 @@ import type { UserScope } from "./user-scope";
 const VERSION = 1;
 const MOST_KEPT = 20;
 
+interface Received {
+  identity: string;
+  id: string;
+}
+
 /** The shares that a user has begun and not yet saved. They outlast the screen and the app. */
 export class OpenShares {
   /** The newest first. */
@@ -60,15 +65,17 @@ export class OpenShares {
   }
 
   /**
-   * Android hands its last share over again when the app is restored, so the same content twice
-   * running starts nothing. It gives the review that is still open, or null once that is closed.
+   * Android hands over the share that launched the app again each time it restores the app. So what
+   * has come before starts nothing: it gives its review while that is open, and null afterwards.
    */
   startOnce(content: SharedContent): ShareReview | null {
     const identity = JSON.stringify(content);
-    const last = this.scope.read<{ identity: string; id: string }>("last-share", VERSION);
-    if (last?.identity === identity) return this.find(last.id) ?? null;
+    const received = this.scope.read<Received[]>("received-shares", VERSION) ?? [];
+    const earlier = received.find((share) => share.identity === identity);
+    if (earlier) return this.find(earlier.id) ?? null;
     const review = this.start(content);
-    void this.scope.write("last-share", VERSION, { identity, id: review.id });
+    const latest = [{ identity, id: review.id }, ...received].slice(0, MOST_KEPT);
+    void this.scope.write("received-shares", VERSION, latest);
     return review;
   }
 
