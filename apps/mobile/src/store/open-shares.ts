@@ -3,6 +3,7 @@ import { makeAutoObservable, observableRef, reaction } from "mobx";
 import { api } from "@/api";
 import { newId } from "@/lib/new-id";
 import { isEmptyShare, NOTHING_SHARED, type SharedContent } from "@/lib/shared-content";
+import { prepareAhead } from "./prepared-images";
 import { perUser } from "./session";
 import { ShareReview, type KeptReview } from "./share-review";
 import type { UserScope } from "./user-scope";
@@ -48,6 +49,7 @@ export class OpenShares {
 
   gather(change: Partial<SharedContent>) {
     this.gathered = { ...this.gathered, ...change };
+    prepareAhead(this.gathered.images);
   }
 
   /** With nothing to read, it opens one blank draft. */

@@ -1,9 +1,9 @@
 import { SHARE_LIMITS, type Draft, type Share } from "@city-events/core";
 import { makeAutoObservable, observableRef } from "mobx";
 import { api, ApiError, messageOf, OfflineError } from "@/api";
-import { shrinkImage } from "@/device/shrink-image";
 import { newId } from "@/lib/new-id";
 import { isEmptyShare, type SharedContent } from "@/lib/shared-content";
+import { prepareImage } from "./prepared-images";
 
 const POLL_MS = 2000;
 const LINK_CHECK_POLL_MS = 500;
@@ -136,12 +136,11 @@ export class ShareReading {
     this.keep({ isSent: true });
   }
 
-  /** One at a time, as ten decoded photos do not fit in a phone's memory. */
   private async prepareImages() {
     const images: Blob[] = [];
-    for (const uri of this.kept.content.images) {
+    for (const coming of this.kept.content.images.map(prepareImage)) {
       this.countPrepared(images.length);
-      const image = await shrinkImage(uri).catch(() => {
+      const image = await coming.catch(() => {
         throw new UnopenedImage(`Couldn't open image ${images.length + 1}. Pick it again.`);
       });
       images.push(image);

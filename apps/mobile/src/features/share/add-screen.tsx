@@ -9,9 +9,10 @@ import { Pill } from "@/components/pill";
 import { Row, RowGroup } from "@/components/rows";
 import { PinnedButton, ScrollScreen } from "@/components/screen";
 import { plural } from "@/lib/plural";
-import { isEmptyShare, NOTHING_SHARED, type SharedContent } from "@/lib/shared-content";
+import { isEmptyShare, NOTHING_SHARED } from "@/lib/shared-content";
 import { openShares } from "@/store/open-shares";
 import { toasts } from "@/store/toasts";
+import { useAction } from "@/store/use-action";
 import { ImageTray } from "./image-tray";
 import { reviewHref } from "./open-review";
 import { UnfinishedShares } from "./unfinished-shares";
@@ -24,11 +25,14 @@ export const AddScreen = observer(function AddScreen() {
   const extraImages = gathered.images.length - MOST_IMAGES;
   const isTooLong = gathered.text.length > MOST_TEXT;
 
-  const review = (content: SharedContent) => router.push(reviewHref(start(content)));
-  function read() {
-    review(gathered);
+  const typeIn = () => router.push(reviewHref(start(NOTHING_SHARED)));
+  const read = useAction(async () => {
+    const started = start(gathered);
+    // Lets the upload leave before the next screen is drawn.
+    await new Promise((resolve) => setTimeout(resolve));
+    router.push(reviewHref(started));
     gather(NOTHING_SHARED);
-  }
+  });
   async function paste() {
     const text = await getStringAsync().catch(() => "");
     if (text.trim()) gather({ text });
@@ -43,7 +47,7 @@ export const AddScreen = observer(function AddScreen() {
           label="Find the details"
           note={extraImages > 0 ? `Remove ${plural(extraImages, "image")} to go on.` : undefined}
           disabled={isEmptyShare(gathered) || extraImages > 0 || isTooLong}
-          onPress={read}
+          onPress={read.run}
         />
       }
     >
@@ -79,7 +83,7 @@ export const AddScreen = observer(function AddScreen() {
         {!gathered.text && <Pill icon="clipboard-outline" label="Paste" onPress={paste} />}
       </View>
       <RowGroup note="You can also share to City Events from any other app on your phone.">
-        <Row icon="create-outline" title="Type it in" onPress={() => review(NOTHING_SHARED)} />
+        <Row icon="create-outline" title="Type it in" onPress={typeIn} />
       </RowGroup>
       <UnfinishedShares />
     </ScrollScreen>
