@@ -15,6 +15,8 @@ import { toDrafts, toProblems } from "./to-drafts";
 /** A share that has been under way through this many restarts may be their cause. */
 const MOST_ATTEMPTS = 4;
 const POSTERS_TAKE_MS = 10_000;
+/** After a hang or crash, a new reader has to start first. */
+const POSTERS_FROM_COLD_MS = 45_000;
 const FIRST_SLIDE: PosterSource = { input: 0, crop: null };
 
 type ReadingContext = Platform & { reader: ReaderProcess; liveVenues: LiveVenues };
@@ -116,9 +118,10 @@ class Attempt {
 
   private async finish(linkProblems: ShareProblem[]) {
     const hasFailed = this.reading.events.length === 0;
+    const postersMs = this.ctx.reader.pid ? POSTERS_TAKE_MS : POSTERS_FROM_COLD_MS;
     const [statuses] = await Promise.all([
       checkLinks(this.ctx, this.drafts()),
-      this.within(POSTERS_TAKE_MS, async (signal) => {
+      this.within(postersMs, async (signal) => {
         if (hasFailed) return this.posters.make(this.fallbackPoster(), this.inputs, signal);
         await this.makePosters(signal);
         this.showProgress();
