@@ -1,0 +1,55 @@
+import { execFileSync } from "node:child_process";
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import { gunzipSync } from "node:zlib";
+import { describe, expect, inject, onTestFinished, test } from "vitest";
+import { ok } from "../support/client";
+import { dumpTables } from "../support/dump";
+import { createDatabase } from "../support/postgres";
+import { ROOT, runCommand, scratchFolder } from "../support/process";
+import { startTestServer } from "../support/server";
+
+const RELEASES = join(ROOT, "apps/server/test/fixtures/releases");
+
+describe.each(readdirSync(RELEASES))("what release %s stored opens whole", (version) => {
+  const backup = join(RELEASES, version, "city.backup");
+
+  async function expectWhole(server) {
+    onTestFinished(server.stop);
+    const tables = await dumpTables(server.ctx.db);
+    const [, ...lines] = gunzipSync(readFileSync(backup)).toString().trim().split("\n");
+    expect(lines.length).toBeGreaterThan(50);
+    for (const [table, json] of lines.map((line) => line.split("\t"))) {
+      const { revision, ...row } = JSON.parse(json);
+      expect(tables[table], table).toContainEqual(expect.objectContaining(row));
+    }
+
+    const owner = await server.signIn("owner@example.com");
+    expect(await ok(owner.get("/profile"))).toMatchObject({ points: 30, quiz_done: true });
+    const { items } = await ok(owner.get("/favorites"));
+    expect(items.map(({ item }) => item.title)).toEqual([
+      "Domino Night",
+      "Hushed Party",
+      "Salsa Social",
+    ]);
+    expect(
+      (await ok(owner.get(items[1].item.poster_url.replace("/api", "")))).length,
+    ).toBeGreaterThan(1000);
+    expect((await ok(owner.get("/orders"))).items).toContainEqual(
+      expect.objectContaining({ status: "paid", qty: 2 }),
+    );
+    expect((await ok(owner.get("/search?q=bolero"))).total).toBe(1);
+  }
+
+  test("its embedded database", async () => {
+    const data = scratchFolder();
+    execFileSync("tar", ["-xJf", join(RELEASES, version, "embedded.tar.xz"), "-C", data]);
+    await expectWhole(await startTestServer({ flags: { data }, env: { DATABASE_URL: "" } }));
+  });
+
+  test("its backup, on PostgreSQL", async () => {
+    const env = { DATABASE_URL: await createDatabase(inject("postgresUrl" as never)) };
+    expect(await runCommand(["restore", backup], { env })).toMatchObject({ code: 0 });
+    await expectWhole(await startTestServer({ env }));
+  });
+});
