@@ -108,6 +108,7 @@ describe("words", () => {
   test("near matches name the word that was left out", async () => {
     const answer = await search({ q: "jazz trio Xylophone" });
     expect([namesOf(answer), answer.left_out]).toEqual([["Jazz Trio"], ["Xylophone"]]);
+    expect((await search({ q: "salsa nightclub" })).left_out).toEqual(["nightclub"]);
     expect((await search({ q: "trivia tomorrow" })).left_out).toEqual(["tomorrow"]);
   });
 

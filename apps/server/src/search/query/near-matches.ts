@@ -1,9 +1,12 @@
 import type { Catalog } from "../index/catalog";
 import { Matches, type Onlooker } from "./matches";
+import { hasWholeName } from "./ranking";
 import type { Reading } from "./readings";
 import { countBits, type WordSet } from "./words";
 
 const MOST_TRIES = 4;
+/** In "club space", a venue called Space says more than every name with "club" in it. */
+const WHOLE_NAME_GAIN = 3;
 /** Words that this many results hold say as little as any can. */
 const COMMON = 100;
 
@@ -25,7 +28,8 @@ export function partsThatMatch(
     const part = parts.get(matches.found(slot)) ?? { series: new Set(), points: 0 };
     if (part.series.size === 0) parts.set(matches.found(slot), part);
     if (part.series.size < COMMON) part.series.add(catalog.columns.series[slot]!);
-    part.points = Math.max(part.points, matches.points(slot));
+    const gain = hasWholeName(slot, matches, catalog.columns) ? WHOLE_NAME_GAIN : 1;
+    part.points = Math.max(part.points, matches.points(slot) * gain);
   }
   return [...parts]
     .map(([words, { series, points }]) => ({ words, worth: points * rarity(series.size) }))
