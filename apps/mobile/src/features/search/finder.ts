@@ -6,7 +6,7 @@ import { perUser } from "@/store/session";
 import type { UserScope } from "@/store/user-scope";
 import { keyOf, listIn, type Criteria } from "./criteria";
 
-const TYPING_PAUSE_MS = 60;
+const TYPING_PAUSE_MS = 40;
 const MOST_RECENT = 5;
 const RECENT = ["search-recent", 1] as const;
 const LAST_RESULTS = ["search-results", 1] as const;

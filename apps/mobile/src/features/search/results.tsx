@@ -6,6 +6,7 @@ import { ResultCard } from "@/components/cards";
 import { ListEnd } from "@/components/screen";
 import { ResultsSkeleton } from "@/components/skeletons";
 import { FailedState } from "@/components/states";
+import { useListPlace } from "@/components/use-list-place";
 import { plural } from "@/lib/plural";
 import { openCard } from "@/store/opened-card";
 import { usePull } from "@/store/use-resource";
@@ -14,7 +15,6 @@ import { finder } from "./finder";
 import { markedIn } from "./marks";
 import { NoResults } from "./no-results";
 import { ResultsHeader } from "./results-header";
-import { useListPlace } from "./use-list-place";
 
 /** On the web any scroll counts as a drag, so going back to the top would blur the field. */
 const KEYBOARD_ON_SCROLL = Platform.OS === "web" ? "none" : "on-drag";
