@@ -1,4 +1,4 @@
-import { CITY } from "@city-events/core";
+import { CITY, READ_FIELDS } from "@city-events/core";
 import type { EventCandidate, ReadOptions } from "@city-events/reader";
 import { Command, InvalidArgumentError } from "commander";
 import { readFile, stat } from "node:fs/promises";
@@ -17,20 +17,8 @@ function parseZone(timeZone: string): string {
   }
 }
 
-const FIELDS = [
-  "title",
-  "date",
-  "start",
-  "end",
-  "end_date",
-  "venue_name",
-  "address",
-  "price_text",
-  "ticket_url",
-] as const;
-
 const valuesOf = (event: EventCandidate) => ({
-  ...Object.fromEntries(FIELDS.map((field) => [field, event[field].value])),
+  ...Object.fromEntries(READ_FIELDS.map((field) => [field, event[field].value])),
   category: event.category,
   tags: event.tags,
 });

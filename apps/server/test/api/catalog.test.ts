@@ -158,9 +158,9 @@ test("a private poster is served to its owner and to editors only", async () => 
 });
 
 test("text that PostgreSQL cannot store, broken JSON and a huge body get clear answers", async () => {
-  expect((await server.addEvent({ title: "Nul\u0000l \ud83d'; drop table events" })).title).toBe(
-    "Null \ufffd'; drop table events",
-  );
+  expect(
+    (await server.addEvent({ title: "Nul\u0000\u001bl\n\ud83d'; drop table events" })).title,
+  ).toBe("Null \ufffd'; drop table events");
   const broken = await fetch(`${server.url}/api/auth/magic-link`, { method: "POST", body: "{" });
   expect(broken.status).toBe(400);
   expect((await user.post("/events", { title: "x".repeat(300_000) })).status).toBe(413);

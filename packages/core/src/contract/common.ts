@@ -20,11 +20,13 @@ export const InstantInput = z.iso
 export const Latitude = z.number().min(-90).max(90);
 export const Longitude = z.number().min(-180).max(180);
 
+const CONTROL_CHARACTERS = /[^\P{Cc}\s]/gu;
+
 /** Typed words on one line. The limit counts characters as people do, so an emoji is one. */
 export function line(what: string, most: number, { required = true } = {}) {
   return z
     .string(`Enter ${what}.`)
-    .overwrite((text) => text.replace(/\s+/g, " ").trim())
+    .overwrite((text) => text.replace(CONTROL_CHARACTERS, "").replace(/\s+/g, " ").trim())
     .refine((text) => !required || text !== "", `Enter ${what}.`)
     .refine(
       (text) => text.length <= most || (text.length <= 2 * most && [...text].length <= most),

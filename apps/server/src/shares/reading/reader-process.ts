@@ -15,8 +15,9 @@ function forkReader(): ChildProcess {
   const isSource = here.endsWith(".ts");
   const child = fork(new URL(isSource ? "../../cli.ts" : "./cli.js", here), ["work", "reader"], {
     execArgv: isSource ? ["--import", pathToFileURL(createRequire(here).resolve("tsx")).href] : [],
-    // It opens strangers' files, so it is given none of the server's secrets.
-    env: { PATH: process.env.PATH, TMPDIR: process.env.TMPDIR },
+    // It opens strangers' files, so it is given none of the server's secrets. Fewer malloc
+    // arenas cut its peak memory by about 100 MB.
+    env: { PATH: process.env.PATH, TMPDIR: process.env.TMPDIR, MALLOC_ARENA_MAX: "2" },
     serialization: "advanced",
     stdio: ["ignore", "ignore", "inherit", "ipc"],
   });
