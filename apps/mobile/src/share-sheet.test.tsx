@@ -101,8 +101,14 @@ const shareNow = (share) => act(async () => void native.emit("onChange", share))
 const signIn = (profile = ANA) => act(() => session.begin({ token: "t", profile }));
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-async function seeDraft() {
+async function press(label) {
+  const control = await screen.findByLabelText(label);
+  await act(async () => void fireEvent.press(control));
   await pass(0);
+}
+
+async function seeDraft() {
+  await pass(100);
   await screen.findByDisplayValue("Cumbia Club");
 }
 
@@ -162,7 +168,7 @@ test("Android's redelivery makes no second job, before or after the share is sav
   await seeDraft();
   const saved = [{ draft_id: "a", event_id: "e" }];
   jest.spyOn(api.shares, "save").mockResolvedValue({ created: ["e"], saved, refused: [] });
-  fireEvent.press(screen.getByLabelText("Save"));
+  await press("Save");
   await waitFor(() => expect(app.getPathname()).toBe("/saved"));
 
   launchedBy(share);
@@ -241,8 +247,8 @@ test.each([
   expect(create).not.toHaveBeenCalled();
 
   launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: "file:///picked.jpg" }] });
-  await act(async () => fireEvent.press(screen.getByLabelText("Pick images")));
-  fireEvent.press(screen.getByLabelText("Find the details"));
+  await press("Pick images");
+  await press("Find the details");
   await seeDraft();
 });
 
@@ -255,7 +261,7 @@ test("offline, it says so and keeps the share, which is sent once the connection
 
   await restart(app);
   act(() => router.push("/add"));
-  fireEvent.press(await screen.findByLabelText("1 image, Not read yet"));
+  await press("1 image, Not read yet");
   await screen.findByText(/needs a connection/);
   await act(async () => connection.resume());
   await seeDraft();
@@ -267,10 +273,10 @@ test("of twelve images, the user is asked which ten", async () => {
   launch();
   await shareNow({ files: Array.from({ length: 12 }, (_, n) => photo(n + 1)) });
   await screen.findByText("Which 10 should we read?");
-  fireEvent.press(screen.getByLabelText("Find the details"));
-  fireEvent.press(screen.getByLabelText("Remove image 2"));
-  fireEvent.press(screen.getByLabelText("Remove image 2"));
-  fireEvent.press(screen.getByLabelText("Find the details"));
+  await press("Find the details");
+  await press("Remove image 2");
+  await press("Remove image 2");
+  await press("Find the details");
   await seeDraft();
   expect(create).toHaveBeenCalledTimes(1);
   const sent = create.mock.lastCall[0].form.images.map(({ uri }) => parseInt(uri.split("/")[3]));

@@ -1,4 +1,4 @@
-import { formatStart, millis, type EventCard, type PendingEvent } from "@city-events/core";
+import { formatEventStart, millis, type EventCard, type PendingEvent } from "@city-events/core";
 import { useState } from "react";
 import { api } from "@/api";
 import { Row, RowGroup } from "@/components/rows";
@@ -46,14 +46,14 @@ function Targets({ event, into, onChange }: TargetsProps) {
       {targets?.length === 0 && <Text tone="muted">Nothing is live there. Try another venue.</Text>}
       {!!targets?.length && (
         <RowGroup note="Whoever saved the pending event gets this one in its place.">
-          {targets.map(({ id, title, starts_at }) => (
+          {targets.map((target) => (
             <Row
-              key={id}
+              key={target.id}
               single
-              checked={id === into}
-              title={title}
-              note={formatStart(starts_at, now())}
-              onPress={() => onChange(id)}
+              checked={target.id === into}
+              title={target.title}
+              note={formatEventStart(target, now())}
+              onPress={() => onChange(target.id)}
             />
           ))}
         </RowGroup>

@@ -1,4 +1,9 @@
-import { formatStart, formatStartAndEnd, hasEnded, type PendingEvent } from "@city-events/core";
+import {
+  formatEventStart,
+  formatStartAndEnd,
+  hasEnded,
+  type PendingEvent,
+} from "@city-events/core";
 import { openURL } from "expo-linking";
 import { View } from "react-native";
 import { Banner } from "@/components/banner";
@@ -58,7 +63,7 @@ export function PendingDetails({ event }: { event: PendingEvent }) {
           icon="copy-outline"
           tone="warning"
           title={`${kind === "same" ? "Matches" : "Possibly the same as"} a ${other.status} event`}
-          note={dotted(other.title, formatStart(other.starts_at, now()), other.venue.name)}
+          note={dotted(other.title, formatEventStart(other, now()), other.venue.name)}
           onPress={() => openCard(other)}
         />
       ))}

@@ -1,6 +1,6 @@
 import { formatStart, type PendingEvent } from "@city-events/core";
 import { FlashList } from "@shopify/flash-list";
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { View } from "react-native";
 import { api } from "@/api";
 import { Badge } from "@/components/badge";
@@ -34,8 +34,10 @@ export function QueueScreen() {
   const queue = useResource("pending-events", (signal) => api.review.queue({}, { signal }), {
     persist: false,
   });
+  // In a browser, a list under another screen has no height and is always at its end.
+  const isFocused = useIsFocused();
   const more = useAction(async () => {
-    if (!queue.data?.next_cursor) return;
+    if (!isFocused || !queue.data?.next_cursor) return;
     const page = await api.review.queue({ query: { cursor: queue.data.next_cursor } });
     queue.set({ ...page, items: [...queue.data.items, ...page.items] });
   });

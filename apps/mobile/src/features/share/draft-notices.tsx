@@ -1,4 +1,4 @@
-import { formatStart, type Draft } from "@city-events/core";
+import { formatEventStart, type Draft } from "@city-events/core";
 import { observer } from "mobx-react-lite";
 import { View } from "react-native";
 import { Banner } from "@/components/banner";
@@ -24,7 +24,7 @@ export function MatchNotice({ draft, onEdit }: { draft: Draft; onEdit: (edits: E
         icon={kind === "same" ? "checkmark-done-outline" : "help-circle-outline"}
         tone={kind === "same" ? "success" : "warning"}
         title={kind === "same" ? "Matches existing" : "Possibly the same"}
-        note={dotted(event.title, formatStart(event.starts_at, now()))}
+        note={dotted(event.title, formatEventStart(event, now()))}
         onPress={() => openCard(event)}
       />
       {kind === "possible" && (
