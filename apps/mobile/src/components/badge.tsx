@@ -27,10 +27,16 @@ export interface BadgeProps extends VariantProps<typeof badge> {
 
 export function Badge({ label, icon, tone }: BadgeProps) {
   const { box, ink } = badge({ tone });
+  // A poster keeps its size at large text, so a badge that grew freely would spill off it.
+  const isOnPoster = tone === "scrim" || tone === "bright";
   return (
     <View className={box()}>
       {icon && <Icon name={icon} size={11} className={ink()} />}
-      <Text kind="note" className={ink({ className: "font-semibold text-[11px]" })}>
+      <Text
+        kind="note"
+        maxFontSizeMultiplier={isOnPoster ? 1.2 : undefined}
+        className={ink({ className: "font-semibold text-[11px]" })}
+      >
         {label}
       </Text>
     </View>

@@ -67,7 +67,12 @@ export function IconButton({ icon, label, count = 0, onPress, disabled }: IconBu
       <Icon name={icon} size={23} />
       {count > 0 && (
         <View className="absolute right-0.5 top-1 min-w-4 items-center rounded-full bg-accent px-1">
-          <Text kind="note" tone="inverse" className="font-semibold text-[11px]">
+          <Text
+            kind="note"
+            tone="inverse"
+            maxFontSizeMultiplier={1.2}
+            className="font-semibold text-[11px]"
+          >
             {count > 99 ? "99+" : count}
           </Text>
         </View>

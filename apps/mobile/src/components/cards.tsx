@@ -44,7 +44,7 @@ export function RailCard({ card, onPress }: CardProps) {
             <StandingBadges card={card} onPoster />
           </View>
         </View>
-        <Text kind="note" tone="muted" numberOfLines={1} className="font-medium">
+        <Text kind="note" tone="muted" numberOfLines={2} className="font-medium">
           {lead}
         </Text>
         <Text kind="strong" numberOfLines={2}>
@@ -78,7 +78,7 @@ export function ResultCard({ card, mark, note, onPress }: ResultCardProps) {
       <CardLink {...{ card, note, onPress }} className="flex-row items-center gap-3 py-2 pr-9">
         <CardPoster card={card} className="h-25 w-20 self-start" />
         <View className="flex-1 gap-0.5">
-          <Text kind="note" tone="muted" numberOfLines={1} className="font-medium">
+          <Text kind="note" tone="muted" numberOfLines={2} className="font-medium">
             {dotted(lead, price)}
           </Text>
           <Text kind="strong" numberOfLines={2}>

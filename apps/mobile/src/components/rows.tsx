@@ -1,6 +1,6 @@
 import { Separator } from "heroui-native/separator";
 import { Children, Fragment, isValidElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { Touch } from "./touch";
@@ -55,7 +55,7 @@ interface RowProps {
   /** Makes the row a checkbox or, with `single`, a radio button. */
   checked?: boolean;
   single?: boolean;
-  /** Cuts the title and note to one line each. */
+  /** Cuts the title and note to one line each, or more at large text. */
   clipped?: boolean;
   danger?: boolean;
   disabled?: boolean;
@@ -65,7 +65,8 @@ interface RowProps {
 export function Row(props: RowProps) {
   const { title, note, icon, leading, value, trailing, checked, single, danger, onPress } = props;
   const isChoice = checked !== undefined;
-  const lines = props.clipped ? 1 : undefined;
+  const { fontScale } = useWindowDimensions();
+  const lines = props.clipped ? Math.round(Math.max(fontScale, 1)) : undefined;
   const layout = `min-h-13 flex-1 flex-row items-center gap-3 py-2.5 pl-4 ${trailing ? "pr-2" : "pr-4"}`;
   const content = (
     <>

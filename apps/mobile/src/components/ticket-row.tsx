@@ -1,4 +1,4 @@
-import { formatStart, hasEnded, type Order } from "@city-events/core";
+import { formatEventStart, hasEnded, type Order } from "@city-events/core";
 import { router } from "expo-router";
 import { dotted } from "@/lib/card-facts";
 import { now } from "@/lib/clock";
@@ -17,7 +17,7 @@ export function TicketRow({ order: { id, event, qty, status, is_test } }: { orde
     <Row
       icon="ticket-outline"
       title={event.title}
-      note={dotted(formatStart(event.starts_at, now()), plural(qty, "ticket"), is_test && "Test")}
+      note={dotted(formatEventStart(event, now()), plural(qty, "ticket"), is_test && "Test")}
       value={STATUS_WORDS[status] ?? (hasEnded(event, now()) ? "Ended" : undefined)}
       onPress={() => router.push(`/ticket/${id}`)}
     />

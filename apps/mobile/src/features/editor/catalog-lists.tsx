@@ -1,4 +1,4 @@
-import { formatStart, type VenueCard, type VenueList } from "@city-events/core";
+import { formatEventStart, type VenueCard, type VenueList } from "@city-events/core";
 import { router } from "expo-router";
 import { api } from "@/api";
 import { PagedList } from "@/components/paged-list";
@@ -27,10 +27,10 @@ export function HostedScreen() {
           />
         }
       >
-        {({ id, title, starts_at, venue, sold, capacity }) => (
+        {({ id, title, starts_at, ends_at, venue, sold, capacity }) => (
           <Row
             title={title}
-            note={dotted(formatStart(starts_at, now()), venue.name)}
+            note={dotted(formatEventStart({ starts_at, ends_at }, now()), venue.name)}
             value={capacity === null ? `${sold} sold` : `${sold} of ${capacity}`}
             onPress={() => router.push(`/event/${id}`)}
           />

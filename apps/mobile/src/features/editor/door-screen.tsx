@@ -1,4 +1,4 @@
-import { cityDay, formatStart, TicketCode, type TicketAtDoor } from "@city-events/core";
+import { cityDay, formatEventStart, TicketCode, type TicketAtDoor } from "@city-events/core";
 import { useState } from "react";
 import { api, messageOf } from "@/api";
 import { Banner } from "@/components/banner";
@@ -25,10 +25,7 @@ function TicketFacts({ ticket: { order, holder, barred } }: { ticket: TicketAtDo
         <Banner tone="success" icon="checkmark-circle-outline" title="Valid ticket" />
       )}
       <RowGroup note={order.is_test ? "A test ticket: no money was paid." : undefined}>
-        <Row
-          title={event.title}
-          note={dotted(formatStart(event.starts_at, now()), event.venue.name)}
-        />
+        <Row title={event.title} note={dotted(formatEventStart(event, now()), event.venue.name)} />
         <Row title="Bought by" value={holder ?? "A deleted account"} />
         <Row title="Admitted" value={`${order.admitted} of ${order.qty}`} />
       </RowGroup>

@@ -8,6 +8,9 @@ import { Touch } from "@/components/touch";
 import { dotted, nameOf } from "@/lib/card-facts";
 import { openCard } from "@/store/opened-card";
 
+/** Two quiz answers share one "You picked". */
+const whyLine = (why: string[]) => dotted(...why).replace(" · You picked ", " and ");
+
 function PickRow({ item, why }: HomePick) {
   const place =
     item.type === "event" ? dotted(formatTime(item.starts_at), item.venue.name) : item.neighborhood;
@@ -24,14 +27,14 @@ function PickRow({ item, why }: HomePick) {
           <Text kind="strong" numberOfLines={2}>
             {nameOf(item)}
           </Text>
-          <View className="flex-row items-center gap-1.5">
+          <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
             <Text kind="small" tone="muted" numberOfLines={1} className="shrink">
               {place}
             </Text>
             <StandingBadges card={item} />
           </View>
           <Text kind="note" className="mt-0.5 font-medium">
-            {dotted(...why)}
+            {whyLine(why)}
           </Text>
         </View>
         <Icon name="chevron-forward" size={16} className="text-muted" />

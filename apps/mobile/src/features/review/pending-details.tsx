@@ -1,4 +1,5 @@
 import {
+  categoryLabel,
   formatEventStart,
   formatStartAndEnd,
   hasEnded,
@@ -44,7 +45,7 @@ export function PendingDetails({ event }: { event: PendingEvent }) {
           <Fact label="Venue" value={venue.name} />
           <Fact label="Address" value={venue.address} />
           <Fact label="Price" value={event.price_text} />
-          <Fact label="Category" value={event.category} />
+          <Fact label="Category" value={categoryLabel(event.category)} />
           <Fact label="Added by" value={added_by && `@${added_by.handle}`} />
         </View>
       </View>

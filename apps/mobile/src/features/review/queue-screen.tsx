@@ -1,4 +1,4 @@
-import { formatStart, type PendingEvent } from "@city-events/core";
+import { formatEventStart, type PendingEvent } from "@city-events/core";
 import { FlashList } from "@shopify/flash-list";
 import { router, useIsFocused } from "expo-router";
 import { View } from "react-native";
@@ -15,14 +15,14 @@ import { useAction } from "@/store/use-action";
 import { useResource } from "@/store/use-resource";
 
 function QueueRow({ event }: { event: PendingEvent }) {
-  const { id, title, poster_url, starts_at, venue, needs_placing, duplicates } = event;
+  const { id, title, poster_url, venue, needs_placing, duplicates } = event;
   const flag = (duplicates.length > 0 && "Duplicate?") || (needs_placing && "New venue");
   return (
     <View className="mb-2 rounded-3xl bg-surface">
       <Row
         leading={<Poster url={poster_url} seed={id} isPrivate className="h-15 w-12" />}
         title={title}
-        note={dotted(formatStart(starts_at, now()), venue.name)}
+        note={dotted(formatEventStart(event, now()), venue.name)}
         trailing={flag && <Badge tone="warning" label={flag} />}
         onPress={() => router.push(`/editor/pending/${id}`)}
       />

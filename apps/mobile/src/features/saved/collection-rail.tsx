@@ -56,7 +56,7 @@ export const CollectionRail = observer(function CollectionRail() {
                   <Icon name="albums-outline" size={26} className="text-muted" />
                 </View>
               )}
-              <Text kind="label" numberOfLines={1}>
+              <Text kind="label" numberOfLines={2}>
                 {name}
               </Text>
               <Text kind="note" tone="muted">

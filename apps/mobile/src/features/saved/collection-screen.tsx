@@ -35,7 +35,7 @@ export const CollectionScreen = observer(function CollectionScreen() {
         collection && (
           <>
             <IconButton
-              icon="pencil-outline"
+              icon="create-outline"
               label="Rename collection"
               onPress={() => setRenaming(true)}
             />

@@ -51,7 +51,7 @@ function Code({ code, isTest }: { code: string; isTest: boolean }) {
       <View role="img" aria-label="Ticket QR code" className="rounded-2xl bg-white p-8">
         <QrCodeSvg value={code} frameSize={189} renderer={plainRenderer} />
       </View>
-      <Text selectable kind="heading" className="tracking-widest">
+      <Text selectable kind="heading" className="text-center tracking-widest">
         {inFours(code)}
       </Text>
       <Text kind="note" tone="muted" className="text-center">
