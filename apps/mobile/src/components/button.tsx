@@ -33,7 +33,12 @@ export function Button({ label, look = "secondary", icon, busy, disabled, ...pro
       isDisabled={disabled || busy}
       aria-label={props.accessibilityLabel ?? label}
       onPress={() => props.onPress()}
-      className={twMerge("h-auto min-h-11 py-2 active:opacity-80", props.className)}
+      className={twMerge(
+        "h-auto min-h-11 py-2 active:opacity-80",
+        // The library's deeper tint leaves the label under a contrast of 4.5 on the light page.
+        look === "danger" && "bg-danger/10",
+        props.className,
+      )}
     >
       {busy ? (
         <ActivityIndicator size="small" colorClassName={spin} aria-hidden />
