@@ -62,7 +62,7 @@ export function TimeChoices({ draft, counts, onChange }: ChoicesProps) {
     <RowGroup note="By the time an event starts.">
       <Row
         single
-        title="All day"
+        title="All times"
         checked={!draft.time}
         onPress={() => onChange({ time: undefined })}
       />
@@ -87,7 +87,7 @@ export function NeighborhoodChoices({ draft, counts, onChange }: ChoicesProps) {
   const hasResults = ({ id }: { id: string }) => counts?.[id] !== 0;
   return (
     <RowGroup>
-      <Row title="All of Miami" checked={chosen.length === 0} onPress={() => choose([])} />
+      <Row title="All neighborhoods" checked={chosen.length === 0} onPress={() => choose([])} />
       {[...BY_NAME.filter(hasResults), ...BY_NAME.filter((hood) => !hasResults(hood))].map(
         ({ id, name }) => (
           <Row
